@@ -12,12 +12,15 @@ import { sanitizeLabelText } from './labelText';
 import { hasOtpauthScheme } from './otpauthUri';
 import { DEFAULT_PERIOD } from './timeStep';
 
-export type TextFieldName = 'issuer' | 'name' | 'secret' | 'period' | 'counter';
+/** In the order of the form. */
+export const TEXT_FIELD_NAMES = ['issuer', 'name', 'secret', 'period', 'counter'] as const;
+
+export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
 /** A draft as the user types it. */
 export type AccountFormValues = Omit<AccountDraft, TextFieldName> & Record<TextFieldName, string>;
 
-/** Messages are shown to the user, in the order of the form's fields. */
+/** Messages are shown to the user. */
 export type AccountFormErrors = Partial<Record<TextFieldName, string>>;
 
 export type AccountFormResult =
@@ -105,4 +108,11 @@ export function validateAccountForm(values: AccountFormValues): AccountFormResul
       counter: counter.value,
     },
   };
+}
+
+export function getAccountFormErrors(values: AccountFormValues): AccountFormErrors {
+  const result = validateAccountForm(values);
+  if (!result.ok) return result.errors;
+  result.draft.secret.fill(0);
+  return {};
 }

@@ -3,16 +3,21 @@ import type { TransportKind } from '@/types/keyTransport';
 
 import { getPlainLabel } from './labelText';
 import type { KeyReading } from './operations/readOperation';
+import { findCurrentCode } from './timeStep';
 
 export interface ListedAccount {
   account: KeyAccount;
   results: readonly CodeResult[];
 }
 
-/** The accounts of the key that was read last, sorted by issuer and then name. */
-export interface CodeList {
+/** Where a list came from. Generate and delete go back to the same key, the same way. */
+export interface KeySource {
   keyId: string;
   transport: TransportKind;
+}
+
+/** The accounts of the key that was read last, sorted by issuer and then name. */
+export interface CodeList extends KeySource {
   items: readonly ListedAccount[];
 }
 
@@ -34,8 +39,16 @@ export type CodeListEvent =
 const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
 /** True when the key gives a code only on an explicit request. */
-export function requiresGeneration(account: KeyAccount): boolean {
+function requiresGeneration(account: KeyAccount): boolean {
   return account.type === 'hotp' || account.requireTouch;
+}
+
+export type RowState = 'ready' | 'needsGeneration' | 'expired' | 'unsupported';
+
+export function getRowState({ account, results }: ListedAccount, unixSeconds: number): RowState {
+  if (results.some((result) => result.state === 'error')) return 'unsupported';
+  if (findCurrentCode(results, unixSeconds)) return 'ready';
+  return requiresGeneration(account) ? 'needsGeneration' : 'expired';
 }
 
 function sortAccounts(accounts: KeyAccount[]): KeyAccount[] {

@@ -22,6 +22,8 @@ export interface OtpauthFailure {
 
 export type OtpauthResult = { ok: true; draft: AccountDraft } | OtpauthFailure;
 
+export const LINK_TOO_LONG_MESSAGE = 'Link is too long. A setup link has at most 4,096 characters.';
+
 const LINK_PATTERN = /^otpauth:\/\/(totp|hotp)\/([^?]*)\??([^]*)$/i;
 const UNSUPPORTED_ENCODERS = /^(steam|yandex)$/i;
 
@@ -86,9 +88,7 @@ function parseParameter<Value>(
 
 /** `URL` is not used: it drops the query after a "#", and its errors quote the secret. */
 export function parseOtpauthUri(uri: string): OtpauthResult {
-  if (uri.length > MAX_INPUT_LENGTH) {
-    return refuseLink('Link is too long. A setup link has at most 4,096 characters.');
-  }
+  if (uri.length > MAX_INPUT_LENGTH) return refuseLink(LINK_TOO_LONG_MESSAGE);
   const text = uri.trim();
   const [, type, encodedLabel = '', query = ''] = LINK_PATTERN.exec(text) ?? [];
   if (!type) return refuseLink(describeInvalidPrefix(text));

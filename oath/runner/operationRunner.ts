@@ -16,7 +16,7 @@ import { runAttempt } from './runAttempt';
 
 const SUCCESS_DISPLAY_MS = 400;
 
-interface CancelledOutcome {
+export interface CancelledOutcome {
   status: 'cancelled';
   /** The error that the prompt showed when it was closed. */
   errorCode: KeyErrorCode | null;

@@ -1,4 +1,5 @@
 import type { ClosingMessage, KeyConnection, KeyTransport } from '@/types/keyTransport';
+import { getUnixSeconds } from '@/utils/clock';
 
 import { KeyError } from '../keyError';
 import { openOathSession } from '../session';
@@ -36,7 +37,7 @@ function createContext(
 ): OperationContext {
   return {
     overwriteKeyId,
-    getUnixSeconds: () => Date.now() / 1000,
+    getUnixSeconds,
     reportPutSent: () => reportProgress({ type: 'putSent', keyId }),
     async watchForTouch(calculation) {
       const deadlineMs = Date.now() + TOUCH_WINDOW_MS;

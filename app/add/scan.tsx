@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ThemeProvider } from 'react-native-paper';
+
+import { OtherMethodButtons } from '@/components/add/OtherMethodButtons';
+import { QrScanner } from '@/components/add/QrScanner';
+import { PillButton } from '@/components/ui/PillButton';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { StatusPanel } from '@/components/ui/StatusPanel';
+import { SystemBars } from '@/components/ui/SystemBars';
+import { useServices } from '@/contexts/ServicesContext';
+import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
+import { PAPER_THEMES } from '@/theme/paperThemes';
+
+export default function ScanQrRoute(): ReactElement {
+  const { camera } = useServices();
+  const permission = useCameraPermission();
+  const openSettings = useOpenSystemSettings(() => camera.openSystemSettings());
+
+  if (permission === 'denied') {
+    const footer = (
+      <>
+        <PillButton label="Open settings" onPress={openSettings} />
+        <OtherMethodButtons />
+      </>
+    );
+    return (
+      <ScreenFrame title="Scan QR" footer={footer}>
+        <StatusPanel
+          icon="camera-off-outline"
+          headline="Camera access denied"
+          message="Allow the camera in Settings to scan setup codes, or add the account another way."
+        />
+      </ScreenFrame>
+    );
+  }
+
+  // A viewfinder is dark in both themes.
+  return (
+    <ThemeProvider theme={PAPER_THEMES.dark.screen}>
+      <SystemBars />
+      <QrScanner hasPermission={permission === 'granted'} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Notice, type NoticeProps } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { useAccountForm } from '@/contexts/AccountFormContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useDefaultTransport } from '@/hooks/useDefaultTransport';
+import { useOnBackground } from '@/hooks/useForeground';
+import { useKeyActions } from '@/hooks/useKeyActions';
+import {
+  type AccountFormValues,
+  getAccountFormErrors,
+  TEXT_FIELD_NAMES,
+  validateAccountForm,
+} from '@/oath/accountForm';
+
+import { AccountFields, type InputRefs } from './AccountFields';
+import { DiscardGuard } from './DiscardGuard';
+import { CLEARED_NOTICE, getSaveFailureNotice } from './formNotices';
+
+function useInputRefs(): InputRefs {
+  return {
+    issuer: useRef<TextInput>(null),
+    name: useRef<TextInput>(null),
+    secret: useRef<TextInput>(null),
+    period: useRef<TextInput>(null),
+    counter: useRef<TextInput>(null),
+  };
+}
+
+/** The one form behind manual entry and the confirmation of a scanned or pasted link. */
+export function AccountFormScreen({ title }: { title: string }): ReactElement {
+  const { haptics } = useServices();
+  const { values, updateValues, clearForm } = useAccountForm();
+  const { saveAccount } = useKeyActions();
+  const transport = useDefaultTransport();
+  const inputRefs = useInputRefs();
+  const hasInput = values.issuer !== '' || values.name !== '' || values.secret !== '';
+  // Errors appear after the first Save, or at once for a link that needs a correction.
+  const [areErrorsVisible, setAreErrorsVisible] = useState(hasInput);
+  const [pasteError, setPasteError] = useState<string>();
+  const [notice, setNotice] = useState<NoticeProps | null>(null);
+  const fieldErrors = areErrorsVisible ? getAccountFormErrors(values) : {};
+
+  useEffect(() => clearForm, [clearForm]);
+  useOnBackground(
+    useCallback(() => {
+      setAreErrorsVisible(false);
+      setPasteError(undefined);
+      if (hasInput) setNotice(CLEARED_NOTICE);
+    }, [hasInput]),
+  );
+
+  function handleChange(changes: Partial<AccountFormValues>): void {
+    setPasteError(undefined);
+    updateValues(changes);
+  }
+
+  async function submitForm(): Promise<void> {
+    setPasteError(undefined);
+    const result = validateAccountForm(values);
+    setAreErrorsVisible(!result.ok);
+    if (!result.ok) {
+      haptics.playHaptic('error');
+      const invalidFieldName = TEXT_FIELD_NAMES.find((fieldName) => result.errors[fieldName]);
+      if (invalidFieldName) inputRefs[invalidFieldName].current?.focus();
+      return;
+    }
+
+    setNotice(null);
+    const outcome = await saveAccount(result.draft, transport);
+    if (outcome.status === 'succeeded') {
+      clearForm();
+      router.dismissTo('/');
+    } else if (outcome.status === 'cancelled') {
+      if (outcome.wasPutSent) clearForm();
+      const failureNotice = getSaveFailureNotice(outcome, transport);
+      if (failureNotice) setNotice(failureNotice);
+    }
+  }
+
+  return (
+    <ScreenFrame
+      title={title}
+      isForm
+      footer={<PillButton label="Save" onPress={() => void submitForm()} />}
+    >
+      {/* A new key returns the form to its top, where the notice is, and masks the secret again. */}
+      <FormScrollView key={notice?.title}>
+        {notice && <Notice {...notice} />}
+        <AccountFields
+          values={values}
+          errors={{ ...fieldErrors, secret: pasteError ?? fieldErrors.secret }}
+          inputRefs={inputRefs}
+          onChange={handleChange}
+          onPasteRefused={setPasteError}
+        />
+      </FormScrollView>
+      <DiscardGuard hasInput={hasInput} />
+    </ScreenFrame>
+  );
+}

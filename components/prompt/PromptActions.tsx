@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { PillButton } from '@/components/ui/PillButton';
+import { useOperationRunner } from '@/contexts/OperationContext';
+import type { ActiveOperation } from '@/oath/runner/operationState';
+
+import { getErrorText } from './errorText';
+import { PasswordEntry } from './PasswordEntry';
+import { getPasswordError } from './promptText';
+
+export function PromptActions({ state }: { state: ActiveOperation }): ReactElement {
+  const { cancelOperation, confirmOverwrite, retryOperation, submitPassword } =
+    useOperationRunner();
+  const cancelLink = <PillButton label="Cancel" variant="text" onPress={cancelOperation} />;
+
+  switch (state.status) {
+    case 'waiting':
+    case 'talking':
+    case 'awaitingTouch':
+      return <PillButton label="Cancel" variant="secondary" onPress={cancelOperation} />;
+    case 'done':
+      return <PillButton label="Done" variant="secondary" onPress={cancelOperation} />;
+    case 'needsPassword':
+      return (
+        <>
+          <PasswordEntry rejection={getPasswordError(state)} onSubmit={submitPassword} />
+          {cancelLink}
+        </>
+      );
+    case 'needsOverwriteConfirmation':
+      return (
+        <>
+          <PillButton label="Replace" variant="destructive" onPress={confirmOverwrite} />
+          {cancelLink}
+        </>
+      );
+    case 'failed':
+      if (getErrorText(state.errorCode, state.details.transport).isFinal) {
+        return <PillButton label="Close" onPress={cancelOperation} />;
+      }
+      return (
+        <>
+          <PillButton label="Try again" onPress={retryOperation} />
+          {cancelLink}
+        </>
+      );
+  }
+}

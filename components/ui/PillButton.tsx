@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { useColors } from '@/hooks/useColors';
+import type { ColorToken } from '@/theme/colors';
+import { BUTTON_GAP, BUTTON_HEIGHT } from '@/theme/metrics';
+
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
+
+const VARIANTS = {
+  primary: { background: 'brand', content: 'onBrand' },
+  secondary: { background: 'container', content: 'accent' },
+  destructive: { background: 'error', content: 'onError' },
+  text: { background: null, content: 'accent' },
+} satisfies Record<string, { background: ColorToken | null; content: ColorToken }>;
+
+/** Appended to a hexadecimal color: 16% opacity. */
+const PRESSED_ALPHA = '29';
+
+interface PillButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Unlike Paper's Button, it wraps its label when text is enlarged. */
+export function PillButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  style,
+}: PillButtonProps): ReactElement {
+  const colors = useColors();
+  const { background, content } = VARIANTS[variant];
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      rippleColor={`${colors[content]}${PRESSED_ALPHA}`}
+      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+    >
+      <View style={styles.content}>
+        {icon && <AppIcon name={icon} size={22} color={content} />}
+        <AppText variant="button" color={content} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+/** Sets buttons side by side, and stacks them when their labels need the width. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+export const BUTTON_IN_ROW: ViewStyle = { flexGrow: 1, minWidth: '40%', maxWidth: '100%' };
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: BUTTON_HEIGHT / 2,
+    justifyContent: 'center',
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+});

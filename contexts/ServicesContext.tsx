@@ -1,0 +1,19 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import type { AppServices } from '@/types/appServices';
+
+const ServicesContext = createContext<AppServices | null>(null);
+
+interface ServicesProviderProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
+}
