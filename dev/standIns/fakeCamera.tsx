@@ -1,0 +1,54 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CameraService, CameraViewProps } from '@/types/appServices';
+import { createListenerSet } from '@/utils/listenerSet';
+
+export type CameraMode = 'working' | 'denied' | 'absent';
+
+export interface FakeCamera extends CameraService {
+  /** Applies the next time that Scan QR opens or the app returns to the foreground. */
+  setMode(mode: CameraMode): void;
+  /** Holds a QR code with `text` in front of the camera. */
+  showCode(text: string): void;
+}
+
+/** `visitSystemSettings` simulates leaving the app, during which the user allows the camera. */
+export function createFakeCamera(visitSystemSettings: () => void): FakeCamera {
+  const scanListeners = createListenerSet<string>();
+  let mode: CameraMode = 'working';
+
+  function CameraView({
+    isActive,
+    isTorchOn,
+    onCameraReady,
+    onCameraUnavailable,
+    onCodeScanned,
+  }: CameraViewProps): ReactElement {
+    useEffect(() => onCameraReady({ hasTorch: true }), [onCameraReady]);
+    useEffect(() => {
+      if (mode === 'absent') onCameraUnavailable();
+    }, [onCameraUnavailable]);
+    useEffect(
+      () => (isActive ? scanListeners.subscribe(onCodeScanned) : undefined),
+      [isActive, onCodeScanned],
+    );
+
+    const backgroundColor = isTorchOn ? '#6A6E82' : '#2C2F3A';
+    return <View testID="camera-view" style={[StyleSheet.absoluteFill, { backgroundColor }]} />;
+  }
+
+  return {
+    CameraView,
+    hasPermission: () => mode !== 'denied',
+    requestPermission: async () => mode !== 'denied',
+    async openSystemSettings() {
+      mode = 'working';
+      visitSystemSettings();
+    },
+    setMode(newMode) {
+      mode = newMode;
+    },
+    showCode: scanListeners.notifyListeners,
+  };
+}
