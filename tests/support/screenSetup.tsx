@@ -2,8 +2,8 @@
 import 'expo-router/testing-library';
 import 'react-native-gesture-handler/jestSetup';
 
-// Not hoisted, so that it replaces the less complete mock of the router's testing library.
-jest.doMock('react-native-reanimated', () => ({
+// The router's testing library installs Reanimated's own mock, which this completes.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: jest.fn(() => false),
   withRepeat: jest.fn((animation) => animation),
