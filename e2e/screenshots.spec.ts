@@ -10,6 +10,9 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 const ANIMATION_WAIT_MS = 450;
+const HIDE_DEVELOPMENT_UI = `
+  [data-testid="panel-tab"], .__expo_fast_refresh { display: none }
+  * { scrollbar-width: none }`;
 
 async function scrollList(app: PreviewApp, top: number): Promise<void> {
   await app.phone.getByTestId('account-list').evaluate((list, scrollTop) => {
@@ -109,7 +112,7 @@ const SCENARIOS: Record<string, Scenario> = {
     await app.useControl('Withheld');
     await app.pressButton('Read key');
     await app.page.waitForTimeout(ANIMATION_WAIT_MS);
-    await app.page.clock.pauseAt((await app.page.evaluate(Date.now)) + 3_000);
+    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 3_000);
     await app.useControl('Present key');
     await app.page.clock.runFor(100);
     await captureScreen('prompt-progress');
@@ -282,7 +285,7 @@ for (const viewport of VIEWPORTS) {
             await page.waitForTimeout(ANIMATION_WAIT_MS);
             await page.screenshot({
               path: `screenshots/${variantName}/${name}.png`,
-              style: '[data-testid="panel-tab"] { visibility: hidden } * { scrollbar-width: none }',
+              style: HIDE_DEVELOPMENT_UI,
             });
           });
         });

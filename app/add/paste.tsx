@@ -81,5 +81,5 @@ export default function PasteLinkRoute(): ReactElement {
 const styles = StyleSheet.create({
   instruction: { paddingHorizontal: 4, paddingBottom: 8 },
   input: { minHeight: 96, maxHeight: 168, paddingTop: 6, textAlignVertical: 'top' },
-  pasteButton: { alignSelf: 'flex-start', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 6 },
+  pasteButton: { alignSelf: 'flex-start', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: 10 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 
 import { OtherMethodButtons } from '@/components/add/OtherMethodButtons';
@@ -15,6 +15,7 @@ import { PAPER_THEMES } from '@/theme/paperThemes';
 export default function ScanQrRoute(): ReactElement {
   const { camera } = useServices();
   const permission = useCameraPermission();
+  const [isCameraAvailable, setIsCameraAvailable] = useState(true);
   const openSettings = useOpenSystemSettings(() => camera.openSystemSettings());
 
   if (permission === 'denied') {
@@ -35,11 +36,26 @@ export default function ScanQrRoute(): ReactElement {
     );
   }
 
+  if (!isCameraAvailable) {
+    return (
+      <ScreenFrame title="Scan QR" footer={<OtherMethodButtons />}>
+        <StatusPanel
+          icon="camera-off-outline"
+          headline="No camera available"
+          message="Paste the setup link, or enter the secret yourself."
+        />
+      </ScreenFrame>
+    );
+  }
+
   // A viewfinder is dark in both themes.
   return (
     <ThemeProvider theme={PAPER_THEMES.dark.screen}>
       <SystemBars />
-      <QrScanner hasPermission={permission === 'granted'} />
+      <QrScanner
+        hasPermission={permission === 'granted'}
+        onCameraUnavailable={() => setIsCameraAvailable(false)}
+      />
     </ThemeProvider>
   );
 }

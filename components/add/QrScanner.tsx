@@ -2,7 +2,6 @@ import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { StatusPanel } from '@/components/ui/StatusPanel';
 import { useAccountForm } from '@/contexts/AccountFormContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsInForeground } from '@/hooks/useForeground';
@@ -14,14 +13,17 @@ import { type ScanRefusal, Viewfinder } from './Viewfinder';
 
 const REFUSAL_DURATION_MS = 3_000;
 
-export function QrScanner({ hasPermission }: { hasPermission: boolean }): ReactElement {
+interface QrScannerProps {
+  hasPermission: boolean;
+  onCameraUnavailable(): void;
+}
+
+export function QrScanner({ hasPermission, onCameraUnavailable }: QrScannerProps): ReactElement {
   const { camera, haptics } = useServices();
   const { loadDraft } = useAccountForm();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
-  const [cameraState, setCameraState] = useState<{ hasTorch: boolean } | 'unavailable'>({
-    hasTorch: false,
-  });
+  const [{ hasTorch }, setCapabilities] = useState({ hasTorch: false });
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [refusal, showRefusal] = useTransientValue<ScanRefusal>();
   // Scan events repeat, and several can arrive before the next render.
@@ -41,18 +43,6 @@ export function QrScanner({ hasPermission }: { hasPermission: boolean }): ReactE
     router.replace('/add/confirm');
   }
 
-  if (cameraState === 'unavailable') {
-    return (
-      <ScreenFrame title="Scan QR" footer={<OtherMethodButtons />}>
-        <StatusPanel
-          icon="camera-off-outline"
-          headline="No camera available"
-          message="Paste the setup link, or enter the secret yourself."
-        />
-      </ScreenFrame>
-    );
-  }
-
   const torchAction = {
     icon: isTorchOn ? 'flashlight-off' : 'flashlight',
     label: isTorchOn ? 'Turn torch off' : 'Turn torch on',
@@ -62,7 +52,7 @@ export function QrScanner({ hasPermission }: { hasPermission: boolean }): ReactE
   return (
     <ScreenFrame
       title="Scan QR"
-      trailingAction={cameraState.hasTorch ? torchAction : undefined}
+      trailingAction={hasTorch ? torchAction : undefined}
       footer={<OtherMethodButtons />}
     >
       <Viewfinder refusal={refusal}>
@@ -70,8 +60,8 @@ export function QrScanner({ hasPermission }: { hasPermission: boolean }): ReactE
           <camera.CameraView
             isActive={isFocused && isInForeground}
             isTorchOn={isTorchOn}
-            onCameraReady={setCameraState}
-            onCameraUnavailable={() => setCameraState('unavailable')}
+            onCameraReady={setCapabilities}
+            onCameraUnavailable={onCameraUnavailable}
             onCodeScanned={handleScannedCode}
           />
         )}

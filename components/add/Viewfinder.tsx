@@ -33,15 +33,17 @@ export function Viewfinder({ refusal, children }: ViewfinderProps): ReactElement
       {children}
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={styles.spacer} />
-        <Svg width={frameSize} height={frameSize} viewBox="0 0 100 100">
-          <Path
-            d={FRAME_CORNERS}
-            fill="none"
-            stroke={colors.text}
-            strokeWidth={1.9}
-            strokeLinecap="round"
-          />
-        </Svg>
+        <View style={[styles.frame, { borderRadius: frameSize / 9 }]}>
+          <Svg width={frameSize} height={frameSize} viewBox="0 0 100 100">
+            <Path
+              d={FRAME_CORNERS}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={1.9}
+              strokeLinecap="round"
+            />
+          </Svg>
+        </View>
         <View style={styles.messageArea}>
           <View style={[styles.message, { backgroundColor: colors.scrim }]}>
             {refusal && <AppIcon name="alert-circle-outline" size={20} color="warning" />}
@@ -67,6 +69,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   overlay: { alignItems: 'center', padding: 12, pointerEvents: 'none' },
+  // The shadow's spread dims everything outside the frame.
+  frame: { boxShadow: '0 0 0 600px rgba(0, 0, 0, 0.35)' },
   spacer: { flex: 3 },
   messageArea: { flex: 5, justifyContent: 'flex-end', maxWidth: '100%' },
   message: {

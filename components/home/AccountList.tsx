@@ -66,6 +66,7 @@ export function AccountList({ items, actions }: AccountListProps): ReactElement 
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.listContent}
         ListEmptyComponent={NoMatches}
         renderItem={({ item }) => (
           <AccountRow
@@ -97,6 +98,8 @@ function NoMatches(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Lets the last row scroll clear of a toast.
+  listContent: { paddingBottom: 64 },
   noMatches: { alignItems: 'center', gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: 48 },
   noMatchesTitle: { paddingTop: 12 },
   centered: { textAlign: 'center' },

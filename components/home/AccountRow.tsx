@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, alignSelf: 'stretch', paddingVertical: VERTICAL_PADDING },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  issuer: { maxWidth: '65%' },
+  issuer: { flexShrink: 0, maxWidth: '60%' },
   name: { flexShrink: 1 },
   valueLine: { flex: 1, justifyContent: 'center' },
   indicatorSlot: {

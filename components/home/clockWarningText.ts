@@ -18,7 +18,7 @@ export function getClockWarningText({
 }: ClockStatus): Pick<NoticeProps, 'tone' | 'title' | 'detail'> | null {
   if (offsetMs === null) {
     return isAutomaticTimeEnabled === false
-      ? { tone: 'accent', title: 'Automatic time is off', detail: 'Codes need an exact clock.' }
+      ? { tone: 'accent', title: 'Automatic time is off', detail: 'Codes may drift.' }
       : null;
   }
   if (Math.abs(offsetMs) <= MAX_OFFSET_MS) return null;

@@ -63,7 +63,7 @@ const ERROR_TEXT: Record<KeyErrorCode, ErrorText> = {
   readerUnsupported: {
     icon: 'usb',
     title: 'Unsupported card reader',
-    detail: 'Use another reader, or plug the key itself into the phone.',
+    detail: 'Use another reader, or plug in the key itself.',
   },
   readerDisconnected: {
     icon: 'power-plug-off-outline',
@@ -112,7 +112,7 @@ const ERROR_TEXT: Record<KeyErrorCode, ErrorText> = {
   touchTimeout: {
     icon: 'timer-sand-complete',
     title: 'Touch timed out',
-    detail: 'Touch your key within 15 seconds to get the code.',
+    detail: 'Touch your key within 15 seconds.',
   },
   accountNotFound: {
     icon: 'key-remove',
@@ -161,7 +161,7 @@ const ERROR_TEXT: Record<KeyErrorCode, ErrorText> = {
 const READER_ERROR_TEXT: Partial<Record<KeyErrorCode, Partial<ErrorText>>> = {
   scanTimeout: {
     title: 'No key on the reader',
-    detail: 'Lay the key flat on the reader, or plug it in, then try again.',
+    detail: 'Lay the key flat on the reader, or plug it in.',
   },
   transportBusy: { title: 'The reader is busy' },
   tagLost: { detail: 'Leave it on the reader for a moment.' },

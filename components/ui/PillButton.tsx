@@ -61,7 +61,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 
-export const BUTTON_IN_ROW: ViewStyle = { flexGrow: 1, minWidth: '40%', maxWidth: '100%' };
+export const BUTTON_IN_ROW: ViewStyle = { flexGrow: 1, minWidth: '47%', maxWidth: '100%' };
 
 const styles = StyleSheet.create({
   button: {
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 10,
-    paddingHorizontal: 18,
+    paddingHorizontal: 14,
     paddingVertical: 8,
   },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -34,7 +34,7 @@ export function createFakeCamera(visitSystemSettings: () => void): FakeCamera {
       [isActive, onCodeScanned],
     );
 
-    const backgroundColor = isTorchOn ? '#6A6E82' : '#2C2F3A';
+    const backgroundColor = isTorchOn ? '#8B8FA3' : '#4A4E5E';
     return <View testID="camera-view" style={[StyleSheet.absoluteFill, { backgroundColor }]} />;
   }
 
