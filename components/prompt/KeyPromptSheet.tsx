@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOperationRunner, useOperationState } from '@/contexts/OperationContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
 import { useOperationHaptics } from '@/hooks/useOperationHaptics';
 import type { ActiveOperation } from '@/oath/runner/operationState';
 import { BUTTON_GAP } from '@/theme/metrics';
@@ -31,18 +33,24 @@ export function KeyPromptSheet(): ReactElement {
 
 function PromptContent({ state }: { state: ActiveOperation }): ReactElement {
   const { title, detail } = getPromptText(state);
+  // The password field and its button must fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCompact = useIsCompactWindow();
+  const isTyping = isKeyboardVisible && state.status === 'needsPassword';
   useAnnouncement(title);
 
   return (
     <View testID="key-prompt" style={styles.content}>
-      <PromptIllustration state={state} />
+      {!isTyping && <PromptIllustration state={state} />}
       <View style={styles.texts}>
         <AppText variant="title" role="heading" style={styles.centered}>
           {title}
         </AppText>
-        <AppText color="secondaryText" style={styles.centered}>
-          {detail}
-        </AppText>
+        {!(isTyping && isCompact) && (
+          <AppText color="secondaryText" style={styles.centered}>
+            {detail}
+          </AppText>
+        )}
       </View>
       <View style={styles.actions}>
         <PromptActions state={state} />

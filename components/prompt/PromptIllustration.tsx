@@ -42,7 +42,7 @@ function renderIllustration(state: ActiveOperation, height: number): ReactElemen
 
 export function PromptIllustration({ state }: { state: ActiveOperation }): ReactElement {
   const fullHeight = useIsCompactWindow() ? 120 : 164;
-  // The password prompt shares the screen with the keyboard.
+  // The password prompt needs the room for its field.
   const height = state.status === 'needsPassword' ? Math.round(fullHeight * 0.6) : fullHeight;
   return (
     <View aria-hidden={state.status !== 'awaitingTouch'} style={[styles.frame, { height }]}>

@@ -33,7 +33,12 @@ export function WaitingIllustration({ transport, size }: WaitingIllustrationProp
     ],
   }));
   const outlineProps = { fill: 'none', stroke: colors.outline, strokeWidth: 2 };
-  const keyColors = { ...KEY_COLORS_ON_BRAND, body: colors.brand, hole: colors.onBrand };
+  const keyColors = {
+    ...KEY_COLORS_ON_BRAND,
+    body: colors.brand,
+    plug: colors.outline,
+    hole: colors.onBrand,
+  };
 
   return (
     <View style={[styles.drawing, { transform: [{ scale: size / DRAWING_SIZE }] }]}>

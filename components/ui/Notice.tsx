@@ -30,15 +30,16 @@ export function Notice({ icon, tone, title, detail, action }: NoticeProps): Reac
         <AppText variant="label" color={tone}>
           {title}
         </AppText>
-        <AppText variant="detail" color={tone}>
-          {detail}
-          {action && ' '}
+        <View style={styles.detailLine}>
+          <AppText variant="detail" color={tone} style={styles.detail}>
+            {detail}
+          </AppText>
           {action && (
             <AppText variant="detail" color={tone} style={styles.link}>
               {action.label}
             </AppText>
           )}
-        </AppText>
+        </View>
       </View>
     </View>
   );
@@ -56,5 +57,7 @@ const styles = StyleSheet.create({
   notice: { borderRadius: FIELD_RADIUS },
   content: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 14 },
   texts: { flex: 1, gap: 2 },
+  detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  detail: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
 });
