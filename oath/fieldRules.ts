@@ -3,6 +3,8 @@ import { base32nopad } from '@scure/base';
 
 import type { HashAlgorithm } from '@/types/account';
 
+import { removeBlankCharacters } from './pastedText';
+
 export type FieldResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
 
 export const MAX_INPUT_LENGTH = 4096;
@@ -12,6 +14,7 @@ const MIN_PERIOD = 15;
 const MAX_PERIOD = 120;
 const MAX_COUNTER = 2 ** 32 - 1;
 const ALGORITHMS: readonly HashAlgorithm[] = ['SHA1', 'SHA256', 'SHA512'];
+const PADDED_BASE32 = /^([A-Za-z2-7]*)=*$/;
 const SECRET_TOO_LONG = 'Secret is too long. Check that you copied only the secret.';
 
 function acceptValue<Value>(value: Value): FieldResult<Value> {
@@ -24,9 +27,9 @@ function refuseValue(message: string): FieldResult<never> {
 
 export function parseSecret(text: string): FieldResult<Uint8Array> {
   if (text.length > MAX_INPUT_LENGTH) return refuseValue(SECRET_TOO_LONG);
-  const characters = text.replace(/\s/g, '').replace(/=+$/, '');
+  const characters = PADDED_BASE32.exec(removeBlankCharacters(text))?.[1];
+  if (characters === undefined) return refuseValue('Secret is not valid Base32');
   if (characters === '') return refuseValue('Secret is missing');
-  if (!/^[A-Za-z2-7]+$/.test(characters)) return refuseValue('Secret is not valid Base32');
 
   const byteCount = Math.floor((characters.length * 5) / 8);
   if (byteCount < MIN_SECRET_BYTES) {

@@ -1,14 +1,20 @@
 import type { AccountLabel } from '@/types/account';
 
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g;
-const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+/** Without the joiners U+200C and U+200D, which Persian words and emoji need. */
+const ZERO_WIDTH_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
 const NON_ASCII_CHARACTER = /[^\u0020-\u007e]/;
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-/** Removes what could break a line or reorder the text around an issuer or a name. */
+/** Removes what could break a line, reorder adjacent text or make two labels differ invisibly. */
 export function sanitizeLabelText(text: string): string {
-  return text.replace(DIRECTION_CONTROLS, '').replace(CONTROL_CHARACTERS, ' ').trim();
+  return text
+    .replace(DIRECTION_CONTROLS, '')
+    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .replace(CONTROL_CHARACTERS, ' ')
+    .trim();
 }
 
 /** Keeps right-to-left `text` from reordering the sentence that contains it. */

@@ -2,6 +2,7 @@ import { hex } from '@scure/base';
 
 import { toDataView } from '@/utils/bytes';
 
+import { MAX_CREDENTIAL_ID_BYTES } from './credentialId';
 import type { FirmwareVersion } from './firmware';
 import { KeyError } from './keyError';
 import { TAG } from './protocolConstants';
@@ -91,6 +92,9 @@ export function parseCalculateResponse(data: Uint8Array): string {
 
 function parseCalculateAllEntry(nameTlv?: Tlv, resultTlv?: Tlv): CalculateAllEntry {
   const rawCredentialId = getTlvValue(nameTlv, TAG.name);
+  if (rawCredentialId.length > MAX_CREDENTIAL_ID_BYTES) {
+    throw new KeyError('malformedResponse', `Credential ID has ${rawCredentialId.length} bytes`);
+  }
   if (resultTlv?.tag === TAG.hotp || resultTlv?.tag === TAG.touchRequired) {
     const digits = parseDigits(getTlvValue(resultTlv, resultTlv.tag, 1));
     return { rawCredentialId, digits, kind: resultTlv.tag === TAG.hotp ? 'hotp' : 'touch' };
