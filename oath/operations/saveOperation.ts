@@ -28,15 +28,20 @@ async function assertNoUnconfirmedOverwrite(
   context: OperationContext,
   newId: Uint8Array,
 ): Promise<void> {
+  const isOverwriteAllowed = context.overwriteKeyId === session.keyId;
+  const hasPrefixBug = hasPrefixOverwriteBug(session.firmwareVersion);
+  // No LIST response could stop this PUT.
+  if (isOverwriteAllowed && !hasPrefixBug) return;
+
   const storedIds = await session.listCredentialIds();
   const isPrefixOfStoredId = storedIds.some(
     (storedId) => storedId.length > newId.length && startsWithBytes(storedId, newId),
   );
-  if (isPrefixOfStoredId && hasPrefixOverwriteBug(session.firmwareVersion)) {
+  if (isPrefixOfStoredId && hasPrefixBug) {
     throw new KeyError('idPrefixConflict', 'The credential ID is a prefix of a stored ID');
   }
   const isStored = storedIds.some((storedId) => areBytesEqual(storedId, newId));
-  if (isStored && context.overwriteKeyId !== session.keyId) {
+  if (isStored && !isOverwriteAllowed) {
     throw new KeyError('overwriteUnconfirmed', 'The key already stores the credential ID');
   }
 }
@@ -51,12 +56,7 @@ export function createSaveOperation(draft: AccountDraft): KeyOperation<KeyReadin
       await assertNoUnconfirmedOverwrite(session, context, encodeCredentialId(draft));
       context.reportPutSent();
       await session.putCredential(draft);
-      try {
-        return await readKey(session, context);
-      } catch (error) {
-        if (error instanceof KeyError) return null;
-        throw error;
-      }
+      return readKey(session, context).catch(() => null);
     },
   };
 }

@@ -13,7 +13,7 @@ export class AccessKeyStore {
     this.accessKeyByKeyId.set(keyId, deriveAccessKey(password, hex.decode(keyId)));
   }
 
-  /** A refused access key is removed, so that it uses up one of the key's attempts at most. */
+  /** A refused access key is removed, so that later taps do not use up the key's attempts. */
   async unlockSession(session: OathSession): Promise<void> {
     if (!session.isLocked) return;
     const accessKey = this.accessKeyByKeyId.get(session.keyId);

@@ -3,7 +3,7 @@ import { createListenerSet } from '@/utils/listenerSet';
 
 import type { KeyErrorCode } from '../keyError';
 import { AccessKeyStore } from './accessKeyStore';
-import type { KeyOperation } from './keyOperation';
+import type { KeyOperation, OperationSubject } from './keyOperation';
 import {
   type ActiveOperation,
   IDLE_STATE,
@@ -26,7 +26,7 @@ export interface CancelledOutcome {
 export type OperationOutcome<Result> =
   | { status: 'succeeded'; result: Result }
   | CancelledOutcome
-  /** Another operation was running. */
+  /** Another operation was running, or had only just succeeded. */
   | { status: 'ignored' };
 
 interface PendingOperation {
@@ -61,7 +61,7 @@ export class OperationRunner {
     operation: KeyOperation<Result>,
     transport: TransportKind,
   ): Promise<OperationOutcome<Result>> {
-    if (this.pendingOperation) return Promise.resolve({ status: 'ignored' });
+    if (!this.canStartOperation(operation.subject)) return Promise.resolve({ status: 'ignored' });
     clearTimeout(this.successTimer);
 
     return new Promise((resolve) => {
@@ -123,6 +123,14 @@ export class OperationRunner {
     this.cancelOperation();
     this.accessKeys.clearAccessKeys();
   };
+
+  /**
+   * A key that is already present can answer between the two presses of a double press, and the
+   * second would advance an HOTP counter again. Only a read may interrupt the success display.
+   */
+  private canStartOperation({ kind }: OperationSubject): boolean {
+    return this.state.status === 'idle' || (this.state.status === 'done' && kind === 'read');
+  }
 
   private handleAttemptEvent(event: OperationEvent): void {
     const wasSystemSheetCancelled = event.type === 'failed' && event.error.code === 'cancelled';

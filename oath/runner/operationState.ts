@@ -46,8 +46,10 @@ function reduceFailure(
   error: KeyError,
   keyId: string | null,
 ): OperationState {
-  const { details } = state;
   const { code: errorCode, retryCount } = error;
+  // A connection fulfils the request for a new discovery.
+  const requiresNewDiscovery = state.details.requiresNewDiscovery && state.status === 'waiting';
+  const details = { ...state.details, requiresNewDiscovery };
 
   if (keyId !== null && (errorCode === 'passwordRequired' || errorCode === 'wrongPassword')) {
     const wasRejected = errorCode === 'wrongPassword';
@@ -59,7 +61,7 @@ function reduceFailure(
   if (errorCode === 'touchTimeout' && details.transport === 'nfc') {
     const newDetails = { ...details, requiresNewDiscovery: true };
     // A refusal without a touch wait means that the key has been on the phone for too long.
-    const hasTapLapsed = state.status === 'talking' && !details.requiresNewDiscovery;
+    const hasTapLapsed = state.status === 'talking' && !state.details.requiresNewDiscovery;
     return hasTapLapsed
       ? { status: 'waiting', details: newDetails }
       : { status: 'failed', errorCode, details: newDetails };

@@ -73,11 +73,14 @@ export async function runAttempt<Result>({
   if (abortSignal.aborted) return;
   let connection: KeyConnection | undefined;
   let keyId: string | null = null;
+  let progressText = '';
 
   function reportProgress(event: OperationEvent): void {
     dispatchEvent(event);
     const message = getSystemMessage();
-    if (message) connection?.showSystemMessage?.(message.text);
+    if (!message || message.text === progressText) return;
+    progressText = message.text;
+    connection?.showSystemMessage?.(progressText);
   }
 
   try {
@@ -96,6 +99,7 @@ export async function runAttempt<Result>({
   } catch (error) {
     dispatchEvent({ type: 'failed', error: toKeyError(error), keyId });
   } finally {
-    await connection?.closeConnection(getSystemMessage());
+    // Without an error message, the iOS sheet would close a cancelled attempt with its success mark.
+    await connection?.closeConnection(getSystemMessage() ?? { text: progressText, isError: true });
   }
 }
