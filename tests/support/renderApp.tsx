@@ -30,7 +30,7 @@ export async function runAction(action) {
  * Renders the real routes on the stand-in services. `prepare` adjusts the stand-ins before the
  * first render.
  */
-export async function renderApp({ applet, storedSettings, initialUrl, prepare } = {}) {
+export async function renderApp({ applet, keyOptions, storedSettings, initialUrl, prepare } = {}) {
   const storedItems = new Map(storedSettings ? [['settings', JSON.stringify(storedSettings)]] : []);
   const storage = {
     getItem: async (key) => storedItems.get(key) ?? null,
@@ -43,7 +43,7 @@ export async function renderApp({ applet, storedSettings, initialUrl, prepare } 
   };
   jest.useFakeTimers({ now: START_SECONDS * 1000 });
   setSystemColorScheme('light');
-  const standIns = createStandIns({ applet, storage, systemClipboard: clipboard });
+  const standIns = createStandIns({ applet, keyOptions, storage, systemClipboard: clipboard });
   prepare?.(standIns);
 
   const view = renderRouter('./app', {

@@ -34,7 +34,8 @@ jest.mock('expo-constants', () => ({
 const CONSOLE_METHODS = ['debug', 'error', 'info', 'log', 'warn'] as const;
 
 beforeEach(() => {
-  CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockImplementation().mockClear());
+  jest.clearAllMocks();
+  CONSOLE_METHODS.forEach((method) => jest.spyOn(console, method).mockImplementation());
 });
 
 afterEach(() => {
