@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { createHmac } from 'node:crypto';
 
-
 import { type PreviewApp, START_TIME, test } from './previewApp';
 import { SAMPLE_KEYS, SAMPLE_PASSWORD } from '../dev/sampleKeys';
 import { SAMPLE_LINKS } from '../dev/sampleLinks';
