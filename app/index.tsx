@@ -8,9 +8,9 @@ import { TapKeyHero } from '@/components/home/TapKeyHero';
 import { PillButton } from '@/components/ui/PillButton';
 import { StatusPanel } from '@/components/ui/StatusPanel';
 import { useCodeList } from '@/contexts/CodeListContext';
+import { useDefaultTransport } from '@/contexts/DefaultTransportContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTransportAvailability } from '@/contexts/TransportAvailabilityContext';
-import { useDefaultTransport } from '@/hooks/useDefaultTransport';
 import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { useReadOnKeyPresented } from '@/hooks/useReadOnKeyPresented';
 

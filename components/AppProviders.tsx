@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AccountFormProvider } from '@/contexts/AccountFormContext';
 import { CodeListProvider } from '@/contexts/CodeListContext';
+import { DefaultTransportProvider } from '@/contexts/DefaultTransportContext';
 import { ModalLayerProvider } from '@/contexts/ModalLayerContext';
 import { OperationProvider } from '@/contexts/OperationContext';
 import { RowHighlightProvider } from '@/contexts/RowHighlightContext';
@@ -22,13 +23,15 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
             <TransportAvailabilityProvider>
               <OperationProvider>
                 <CodeListProvider>
-                  <RowHighlightProvider>
-                    <AccountFormProvider>
-                      <ModalLayerProvider>
-                        <AppThemeProvider>{children}</AppThemeProvider>
-                      </ModalLayerProvider>
-                    </AccountFormProvider>
-                  </RowHighlightProvider>
+                  <DefaultTransportProvider>
+                    <RowHighlightProvider>
+                      <AccountFormProvider>
+                        <ModalLayerProvider>
+                          <AppThemeProvider>{children}</AppThemeProvider>
+                        </ModalLayerProvider>
+                      </AccountFormProvider>
+                    </RowHighlightProvider>
+                  </DefaultTransportProvider>
                 </CodeListProvider>
               </OperationProvider>
             </TransportAvailabilityProvider>

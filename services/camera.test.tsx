@@ -21,7 +21,7 @@ NativeModules.CameraDevices = {
 };
 
 const runPermissionRequest = jest.fn((requestPermission) => requestPermission());
-const camera = createCameraService({ runPermissionRequest } as any);
+const camera = createCameraService({ runPermissionRequest });
 const deviceListReadCountAtCreation = getDeviceConstants.mock.calls.length;
 
 function createDevice(position: string, hasTorch: boolean) {
@@ -33,7 +33,7 @@ function emitDeviceList(devices: unknown[]) {
 }
 
 function getNativeProps() {
-  return screen.UNSAFE_getByType('CameraView' as any).props;
+  return screen.UNSAFE_getByType('CameraView').props;
 }
 
 function emitCameraEvent(eventName: string, nativeEvent = {}) {

@@ -1,14 +1,9 @@
 import glyphsByFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/FontAwesome6Free_meta.json';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
-import { findBrand } from './brands';
+import { BRAND_TABLE, findBrand } from './brands';
 
 test('every glyph is in the Brands font', () => {
-  // The table is private to its module, so its first column is read from the source.
-  const source = readFileSync(join(__dirname, 'brands.ts'), 'utf8');
-  const glyphs = [...source.matchAll(/\['([^']+)', '#/g)].map(([, glyph]) => glyph);
-  expect(glyphs).toContain('github');
+  const glyphs = BRAND_TABLE.map(([glyph]) => glyph);
   expect(glyphs.filter((glyph) => !glyphsByFont.brands.includes(glyph))).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ export interface Brand {
 }
 
 /** Each row: the glyph, the brand's color, and the normalized names that select it. */
-const BRAND_TABLE: [glyph: string, color: string, ...names: string[]][] = [
+export const BRAND_TABLE: [glyph: string, color: string, ...names: string[]][] = [
   ['airbnb', '#E31C5F', 'airbnb'],
   ['amazon', '#232F3E', 'amazon'],
   ['apple', '#1D1D1F', 'apple', 'icloud'],
@@ -60,7 +60,7 @@ const BRAND_BY_NAME = new Map<string, Brand>(
 );
 
 /** The label before the suffix of a domain such as "accounts.google.com" or "amazon.co.uk". */
-const DOMAIN_NAME = /([a-z0-9-]+?)(?:\.com?\.[a-z]{2}|\.[a-z]{2,})$/;
+const DOMAIN_NAME = /([a-z0-9-]{1,63}?)(?:\.com?\.[a-z]{2}|\.[a-z]{2,})$/;
 
 /** Matches the whole issuer or its registered domain, so "GitHub Clone" gets no logo. */
 export function findBrand(issuer: string): Brand | undefined {

@@ -16,7 +16,7 @@ const LIGHT_COLORS = {
   containerOnSurface: '#F1F2FB',
   text: '#0C0D1B',
   secondaryText: '#585B72',
-  expiredText: '#6B6E84',
+  expiredText: '#696C82',
   divider: '#E2E4F2',
   outline: '#85889E',
   accent: '#1C16B4',

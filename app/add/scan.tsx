@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 
 import { OtherMethodButtons } from '@/components/add/OtherMethodButtons';
@@ -9,6 +9,7 @@ import { StatusPanel } from '@/components/ui/StatusPanel';
 import { SystemBars } from '@/components/ui/SystemBars';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useOnBackground } from '@/hooks/useForeground';
 import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import { PAPER_THEMES } from '@/theme/paperThemes';
 
@@ -16,6 +17,8 @@ export default function ScanQrRoute(): ReactElement {
   const { camera } = useServices();
   const permission = useCameraPermission();
   const [isCameraAvailable, setIsCameraAvailable] = useState(true);
+  // Another app may have held the camera, so a return to the app tries it again.
+  useOnBackground(useCallback(() => setIsCameraAvailable(true), []));
   const openSettings = useOpenSystemSettings(() => camera.openSystemSettings());
 
   if (permission === 'denied') {

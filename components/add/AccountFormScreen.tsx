@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useReducer, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
@@ -7,8 +7,8 @@ import { Notice, type NoticeProps } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAccountForm } from '@/contexts/AccountFormContext';
+import { useDefaultTransport } from '@/contexts/DefaultTransportContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useDefaultTransport } from '@/hooks/useDefaultTransport';
 import { useOnBackground } from '@/hooks/useForeground';
 import { useKeyActions } from '@/hooks/useKeyActions';
 import {
@@ -44,6 +44,8 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
   const [areErrorsVisible, setAreErrorsVisible] = useState(hasInput);
   const [pasteError, setPasteError] = useState<string>();
   const [notice, setNotice] = useState<NoticeProps | null>(null);
+  // A new key returns the fields to their top, where the notice is, and masks the secret again.
+  const [fieldsKey, remountFields] = useReducer((key: number) => key + 1, 0);
   const fieldErrors = areErrorsVisible ? getAccountFormErrors(values) : {};
 
   useEffect(() => clearForm, [clearForm]);
@@ -52,6 +54,7 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
       setAreErrorsVisible(false);
       setPasteError(undefined);
       if (hasInput) setNotice(CLEARED_NOTICE);
+      remountFields();
     }, [hasInput]),
   );
 
@@ -79,7 +82,10 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
     } else if (outcome.status === 'cancelled') {
       if (outcome.wasPutSent) clearForm();
       const failureNotice = getSaveFailureNotice(outcome, transport);
-      if (failureNotice) setNotice(failureNotice);
+      if (failureNotice) {
+        setNotice(failureNotice);
+        remountFields();
+      }
     }
   }
 
@@ -89,8 +95,7 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
       isForm
       footer={<PillButton label="Save" onPress={() => void submitForm()} />}
     >
-      {/* A new key returns the form to its top, where the notice is, and masks the secret again. */}
-      <FormScrollView key={notice?.title}>
+      <FormScrollView key={fieldsKey}>
         {notice && <Notice {...notice} />}
         <AccountFields
           values={values}

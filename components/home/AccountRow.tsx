@@ -130,7 +130,7 @@ export const AccountRow = memo(function AccountRow({
           <TouchableRipple
             borderless
             role="button"
-            aria-label={`Generate a new code for ${title}`}
+            aria-label={`Generate a new code for ${[title, subtitle].filter(Boolean).join(', ')}`}
             onPress={() => actions.generateCode(account)}
             style={styles.indicator}
           >

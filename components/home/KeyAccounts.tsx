@@ -1,8 +1,8 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
+import { useDefaultTransport } from '@/contexts/DefaultTransportContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCopyCode } from '@/hooks/useCopyCode';
-import { useDefaultTransport } from '@/hooks/useDefaultTransport';
 import { useKeyActions } from '@/hooks/useKeyActions';
 import { type CodeList, getRowState } from '@/oath/codeList';
 import type { KeyAccount } from '@/types/account';

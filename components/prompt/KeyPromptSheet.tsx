@@ -37,7 +37,8 @@ function PromptContent({ state }: { state: ActiveOperation }): ReactElement {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isCompact = useIsCompactWindow();
   const isTyping = isKeyboardVisible && state.status === 'needsPassword';
-  useAnnouncement(title);
+  // The password field announces a refusal, which the title would cut off.
+  useAnnouncement(state.status === 'needsPassword' && state.wasRejected ? null : title);
 
   return (
     <View testID="key-prompt" style={styles.content}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOperationRunner } from '@/contexts/OperationContext';
 import type { ActiveOperation } from '@/oath/runner/operationState';
@@ -30,7 +31,7 @@ export function PromptActions({ state }: { state: ActiveOperation }): ReactEleme
     case 'needsOverwriteConfirmation':
       return (
         <>
-          <PillButton label="Replace" variant="destructive" onPress={confirmOverwrite} />
+          <ConfirmButton label="Replace" onPress={confirmOverwrite} />
           {cancelLink}
         </>
       );

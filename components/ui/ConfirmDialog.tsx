@@ -11,6 +11,7 @@ import { useColors } from '@/hooks/useColors';
 
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { ConfirmButton } from './ConfirmButton';
 import { IconBadge } from './IconBadge';
 import { BUTTON_IN_ROW, ButtonRow, PillButton } from './PillButton';
 import { SurfaceTheme } from './SurfaceTheme';
@@ -81,12 +82,7 @@ export function ConfirmDialog({
                 onPress={onCancel}
                 style={BUTTON_IN_ROW}
               />
-              <PillButton
-                label={confirmLabel}
-                variant="destructive"
-                onPress={onConfirm}
-                style={BUTTON_IN_ROW}
-              />
+              <ConfirmButton label={confirmLabel} onPress={onConfirm} style={BUTTON_IN_ROW} />
             </ButtonRow>
           </ScrollView>
         </Animated.View>

@@ -44,7 +44,7 @@ export function CountdownRing({
     <View
       accessible
       role="timer"
-      aria-label={`${remainingSeconds} seconds left`}
+      aria-label={`${remainingSeconds} ${remainingSeconds === 1 ? 'second' : 'seconds'} left`}
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg width={size} height={size} style={styles.arcs}>

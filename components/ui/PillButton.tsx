@@ -19,11 +19,12 @@ const VARIANTS = {
 /** Appended to a hexadecimal color: 16% opacity. */
 const PRESSED_ALPHA = '29';
 
-interface PillButtonProps {
+export interface PillButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +34,7 @@ export function PillButton({
   onPress,
   variant = 'primary',
   icon,
+  isDisabled,
   style,
 }: PillButtonProps): ReactElement {
   const colors = useColors();
@@ -42,6 +44,7 @@ export function PillButton({
       borderless
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       rippleColor={`${colors[content]}${PRESSED_ALPHA}`}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}

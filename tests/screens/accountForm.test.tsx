@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Platform } from 'react-native';
 
 import {
   advanceTime,
   fillField,
+  getButton,
   leaveAndReturn,
   openAddMethod,
   pressAndTapKey,
@@ -282,6 +283,16 @@ describe('overwriting', () => {
 
     expect(getStoredSecret(app.applet)).toEqual(EXISTING_ACCOUNT.secret);
     expect(getFormTexts()).toEqual(FILLED_TEXTS);
+  });
+
+  test('a press that lands as the question appears replaces nothing', async () => {
+    const app = await renderFilledForm([EXISTING_ACCOUNT]);
+    await runAction(() => app.key.presentKey());
+    await pressButton('Save');
+    await runAction(() => fireEvent.press(getButton('Replace')));
+    await advanceTime(2_000);
+
+    expect(getStoredSecret(app.applet)).toEqual(EXISTING_ACCOUNT.secret);
   });
 
   test('a confirmation does not hold for another key', async () => {

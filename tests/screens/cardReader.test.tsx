@@ -81,6 +81,12 @@ describe('choice of transport', () => {
     expect(app.key.connectionCount).toBe(1);
   });
 
+  test('with NFC preferred, a list from the reader is read again through the reader', async () => {
+    const app = await readThroughReader([TOTP_ACCOUNT]);
+    await readKey();
+    expect(app.key.connectionCount).toBe(0);
+  });
+
   test('choosing NFC in Settings applies to a list that came from the reader', async () => {
     const app = await readThroughReader([TOTP_ACCOUNT], READER_PREFERRED);
     await pressButton('Settings');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   getButton,
   leaveAndReturn,
   openDeleteDialog,
@@ -97,6 +98,16 @@ test('Cancel in the dialog deletes nothing', async () => {
 
   expect(getStoredIds(app.applet)).toEqual(BOTH_IDS);
   expect(getRowTitles()).toEqual(['GitHub', 'Slack']);
+});
+
+test('a double tap on Delete in the menu does not confirm the dialog', async () => {
+  const app = await renderCodes(ACCOUNTS);
+  await longPressButton(/^GitHub/);
+  await pressButton('Delete');
+  await runAction(() => fireEvent.press(getButton('Delete')));
+  await advanceTime(2_000);
+
+  expect(getStoredIds(app.applet)).toEqual(BOTH_IDS);
 });
 
 test('Cancel in the prompt deletes nothing', async () => {

@@ -41,7 +41,7 @@ import {
 const MINUTE_MS = 60_000;
 const ACCENT_COLOR = '#1C16B4';
 const WARNING_COLOR = '#A8420A';
-const EXPIRED_TEXT_COLOR = '#6B6E84';
+const EXPIRED_TEXT_COLOR = '#696C82';
 
 describe('without accounts', () => {
   test('a first launch shows the tap prompt', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { CONFIRM_ENABLE_DELAY_MS } from '@/components/ui/ConfirmButton';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { createStandIns } from '@/dev/standIns/createStandIns';
 
@@ -61,7 +62,14 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
+/** A button that confirms a loss is disabled for a moment after it appears. */
+export async function waitUntilEnabled(name) {
+  if (getButton(name).props.accessibilityState?.disabled)
+    await advanceTime(CONFIRM_ENABLE_DELAY_MS);
+}
+
 export async function pressButton(name) {
+  await waitUntilEnabled(name);
   await runAction(() => fireEvent.press(getButton(name)));
 }
 

@@ -13,6 +13,7 @@ import {
   renderApp,
   runAction,
   START_SECONDS,
+  waitUntilEnabled,
 } from './renderApp';
 import { createApplet, RFC_SECRET_BASE32 } from './screenKeys';
 
@@ -66,6 +67,7 @@ export async function longPressButton(name) {
 
 /** Both presses land before the next render. */
 export async function doublePressButton(name) {
+  await waitUntilEnabled(name);
   const button = getButton(name);
   await runAction(() => {
     fireEvent.press(button);
