@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCheckedRunner, FAULT_NAMES, FAULT_TIMINGS } from './checkedRunner';
 import { HOTP_ID, PASSWORD, TOTP_ID, TOUCH_HOTP_ID, TOUCH_ID } from '../support/runnerAccounts';
