@@ -8,7 +8,7 @@ import { COMMAND_HEADER, type CommandName } from './protocolConstants';
 import { createStatusError, hasMoreData, STATUS_SUCCESS } from './statusWord';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
-const STATUS_WORD_LENGTH = 2;
+export const STATUS_WORD_LENGTH = 2;
 /** A full 64-account key needs 19 parts. The bound stops a response that never ends. */
 const MAX_RESPONSE_PART_COUNT = 256;
 

@@ -52,6 +52,13 @@ export class KeyError extends Error {
   }
 }
 
+/** The message of a foreign error may quote its input, such as an APDU, so only its class is named. */
+export function toKeyError(error: unknown): KeyError {
+  if (error instanceof KeyError) return error;
+  const errorName = error instanceof Error ? error.name : typeof error;
+  return new KeyError('unexpected', `Key operation threw ${errorName}`);
+}
+
 export function hasErrorCode(error: unknown, ...codes: KeyErrorCode[]): error is KeyError {
   return error instanceof KeyError && codes.includes(error.code);
 }

@@ -6,7 +6,7 @@ import { createListenerSet } from '@/utils/listenerSet';
 
 import { assertNfcAvailable } from './nfcAvailability';
 import type { ApduChannel, SessionDriver } from './nfcConnector';
-import { toKeyError } from './nfcErrors';
+import { mapNfcError } from './nfcErrors';
 import type { SessionScope } from './sessionScope';
 import { transceiveApdu } from './transceiveApdu';
 
@@ -96,7 +96,7 @@ export function createIosSessionDriver(): SessionDriver {
   const sessionClosedListeners = createListenerSet<KeyError>();
   NfcManager.setEventListener(NfcEvents.SessionClosed, (error?: NfcError.NfcErrorBase) => {
     // The library passes null in place of `UserCancel`.
-    sessionClosedListeners.notifyListeners(toKeyError(error ?? new NfcError.UserCancel()));
+    sessionClosedListeners.notifyListeners(mapNfcError(error ?? new NfcError.UserCancel()));
   });
 
   return {

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { NfcError } from 'react-native-nfc-manager';
 
-import { KeyError, type KeyErrorCode } from '@/oath/keyError';
+import { KeyError, type KeyErrorCode, toKeyError } from '@/oath/keyError';
 
 /** Instances of these classes have an empty message. */
 const CODES_BY_CLASS_NAME: [keyof typeof NfcError, KeyErrorCode][] = [
@@ -36,15 +36,8 @@ const CODES_BY_MESSAGE_PREFIX: [string, KeyErrorCode][] = [
   ['Not support in this device', 'nfcUnavailable'],
 ];
 
-export function toKeyError(error: unknown): KeyError {
-  if (error instanceof KeyError) {
-    return error;
-  }
-  if (!(error instanceof NfcError.NfcErrorBase)) {
-    // The message is omitted because a runtime error can quote its arguments, such as an APDU.
-    const errorName = error instanceof Error ? error.name : typeof error;
-    return new KeyError('unexpected', `NFC call failed outside the native module: ${errorName}.`);
-  }
+export function mapNfcError(error: unknown): KeyError {
+  if (!(error instanceof NfcError.NfcErrorBase)) return toKeyError(error);
   const knownCondition =
     CODES_BY_CLASS_NAME.find(([className]) => error instanceof NfcError[className]) ??
     CODES_BY_MESSAGE_PREFIX.find(([prefix]) => error.message.startsWith(prefix));

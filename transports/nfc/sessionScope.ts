@@ -1,6 +1,6 @@
 import type { KeyError } from '@/oath/keyError';
 
-import { toKeyError } from './nfcErrors';
+import { mapNfcError } from './nfcErrors';
 
 /**
  * The cancellation scope of one NFC session, from `openConnection` to `closeConnection`. Unlike
@@ -41,7 +41,7 @@ export function createSessionScope(): SessionScope {
       try {
         return await Promise.race([startStep(), waitForEnd()]);
       } catch (error) {
-        throw endReason ?? toKeyError(error);
+        throw endReason ?? mapNfcError(error);
       }
     },
     addCleanup(cleanUp) {

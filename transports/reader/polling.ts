@@ -26,12 +26,12 @@ export async function retryWhileBusy<Result>(
   runAttempt: () => Promise<Result>,
   abortSignal: AbortSignal,
 ): Promise<Result> {
-  const deadlineMs = Date.now() + BUSY_TIMEOUT_MS;
+  const deadlineMs = performance.now() + BUSY_TIMEOUT_MS;
   while (true) {
     try {
       return await runAttempt();
     } catch (error) {
-      if (!hasErrorCode(error, 'readerFailed') || Date.now() >= deadlineMs) throw error;
+      if (!hasErrorCode(error, 'readerFailed') || performance.now() >= deadlineMs) throw error;
     }
     await waitForDelay(POLL_INTERVAL_MS, abortSignal);
   }

@@ -125,7 +125,7 @@ export class UsbDevice {
 
 /** Never returns 0, which Android treats as no timeout. */
 function getRemainingTimeMs({ deadlineMs }: TransferLimits): number {
-  const remainingTimeMs = Math.ceil(deadlineMs - Date.now());
+  const remainingTimeMs = Math.ceil(deadlineMs - performance.now());
   if (remainingTimeMs <= 0) throw new KeyError('readerFailed', 'The CCID command timed out');
   return remainingTimeMs;
 }

@@ -5,7 +5,7 @@ import type { KeyConnection, KeyTransport } from '@/types/keyTransport';
 import { activateCard } from './ccid/activateCard';
 import { CcidChannel, createSequenceCounter } from './ccid/channel';
 import { parseCcidDescriptor } from './ccid/descriptor';
-import { exchangeApdu } from './ccid/exchangeApdu';
+import { transferApdu } from './ccid/transferApdu';
 import { createReaderAvailability } from './readerAvailability';
 import { createReaderConnection } from './readerConnection';
 import { UsbDevice } from './usbDevice';
@@ -30,8 +30,8 @@ export function createUsbReaderTransport(
       return createReaderConnection({
         supportsExtendedApdu: descriptor.supportsExtendedApdu,
         transmitApdu: (commandApdu, timeoutMs, closeSignal) =>
-          exchangeApdu(channel, commandApdu, {
-            deadlineMs: Date.now() + timeoutMs,
+          transferApdu(channel, commandApdu, {
+            deadlineMs: performance.now() + timeoutMs,
             abortSignal: closeSignal,
           }),
         releaseReader: () => device.close(),

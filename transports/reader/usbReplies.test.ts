@@ -6,7 +6,7 @@ import { SimulatedUsbReader } from '@/dev/simulatedUsbReader';
 import { decodeHostCommand, encodeReply } from '@/dev/usb/ccidCodec';
 import { hasErrorCode } from '@/oath/keyError';
 
-import { MAX_BLOCK_COUNT } from './ccid/exchangeApdu';
+import { MAX_BLOCK_COUNT } from './ccid/transferApdu';
 import { createUsbReaderTransport } from './usbReaderTransport';
 
 const COMMAND_APDU = hexToBytes('00a10000');
@@ -40,7 +40,7 @@ async function transmitToScript(getTransfer, commandApdu = COMMAND_APDU) {
   };
   reader.readBulk = async (maxLength) => {
     readLengths.push(maxLength);
-    jest.setSystemTime(Date.now() + READ_DURATION_MS);
+    jest.advanceTimersByTime(READ_DURATION_MS);
     const bytes = unreadBytes.length > 0 ? unreadBytes : getTransfer(commands.at(-1), readIndex++);
     unreadBytes = bytes?.subarray(maxLength) ?? new Uint8Array();
     return bytes?.subarray(0, maxLength) ?? null;
@@ -67,6 +67,14 @@ describe('tolerated replies', () => {
     const { outcome } = await transmitToScript((command, readIndex) =>
       readIndex === 0 ? getSkippedTransfer(command) : encodeBlock(command, SUCCESS),
     );
+    expect(outcome).toEqual(SUCCESS);
+  });
+
+  test("a forward jump of the phone's clock does not time out an exchange", async () => {
+    const { outcome } = await transmitToScript((command, readIndex) => {
+      jest.setSystemTime(Date.now() + 60 * TIMEOUT_MS);
+      return readIndex === 0 ? new Uint8Array() : encodeBlock(command, SUCCESS);
+    });
     expect(outcome).toEqual(SUCCESS);
   });
 

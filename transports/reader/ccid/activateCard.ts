@@ -70,5 +70,5 @@ async function sendSlotCommand(
 }
 
 function createLimits(timeoutMs: number, abortSignal: AbortSignal): TransferLimits {
-  return { deadlineMs: Date.now() + timeoutMs, abortSignal };
+  return { deadlineMs: performance.now() + timeoutMs, abortSignal };
 }

@@ -12,7 +12,7 @@ import {
 } from './message';
 
 export interface TransferLimits {
-  /** Epoch milliseconds. */
+  /** On the scale of `performance.now()`, which a change of the phone's clock does not move. */
   deadlineMs: number;
   abortSignal: AbortSignal;
 }

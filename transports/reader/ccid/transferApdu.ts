@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { STATUS_WORD_LENGTH } from '@/oath/apdu';
 import { KeyError } from '@/oath/keyError';
 
 import type { CcidChannel, TransferLimits } from './channel';
@@ -11,13 +12,12 @@ const ChainParameter = { complete: 0x00, first: 0x01, last: 0x02, middle: 0x03 }
 /** An empty XfrBlock with wLevelParameter 0x0010 requests the next block of a chained response. */
 const NEXT_BLOCK_COMMAND: CcidCommand = { type: CommandType.xfrBlock, parameters: [0, 0x10, 0] };
 
-const STATUS_WORD_LENGTH = 2;
-export const MAX_RESPONSE_LENGTH = 65_536 + STATUS_WORD_LENGTH;
+const MAX_RESPONSE_LENGTH = 65_536 + STATUS_WORD_LENGTH;
 /** Enough for `MAX_RESPONSE_LENGTH` in the 261-byte blocks of the smallest reader. */
 export const MAX_BLOCK_COUNT = 256;
 
 /** Resolves with the response APDU, reassembled when the reader chains it. */
-export async function exchangeApdu(
+export async function transferApdu(
   channel: CcidChannel,
   commandApdu: Uint8Array,
   limits: TransferLimits,
