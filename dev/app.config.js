@@ -1,4 +1,5 @@
-const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, scheme, userInterfaceStyle, android, ios } =
+  require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,6 +7,8 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
+  android: { package: android.package },
+  ios: { bundleIdentifier: ios.bundleIdentifier },
   platforms: ['android', 'ios', 'web'],
   web: { favicon: '../assets/images/splash-icon.png' },
   extra: { router: { sitemap: false } },

@@ -146,7 +146,7 @@ const SCENARIOS: Record<string, Scenario> = {
   async password(app, captureScreen) {
     await app.useControl('Locked');
     await app.pressButton('Read key');
-    await app.expectText("Enter the key's password");
+    await app.expectText('Enter the key’s password');
     await captureScreen('prompt-password');
     for (const message of [
       '4 tries left',

@@ -12,12 +12,12 @@ export function useCameraPermission(): CameraPermission {
   );
 
   useEffect(() => {
-    const applyAnswer = (isGranted: boolean): void =>
+    const applyPermissionResult = (isGranted: boolean): void =>
       setPermission(isGranted ? 'granted' : 'denied');
     if (!camera.hasPermission())
-      camera.requestPermission().then(applyAnswer, () => applyAnswer(false));
+      camera.requestPermission().then(applyPermissionResult, () => applyPermissionResult(false));
     return lifecycle.subscribeToForeground((isInForeground) => {
-      if (isInForeground) applyAnswer(camera.hasPermission());
+      if (isInForeground) applyPermissionResult(camera.hasPermission());
     });
   }, [camera, lifecycle]);
 

@@ -7,6 +7,11 @@ export function useIsInForeground(): boolean {
   return useSyncExternalStore(lifecycle.subscribeToForeground, lifecycle.isInForeground);
 }
 
+export function useIsAppActive(): boolean {
+  const { lifecycle } = useServices();
+  return useSyncExternalStore(lifecycle.subscribeToActive, lifecycle.isActive);
+}
+
 /** Calls `onBackground` synchronously, without waiting for a render that the system may suspend. */
 export function useOnBackground(onBackground: () => void): void {
   const { lifecycle } = useServices();

@@ -54,9 +54,18 @@ export function useKeyActions(): KeyActions {
 
       async deleteAccount(account, { keyId, transport }) {
         const outcome = await runner.runOperation(createDeleteOperation(account, keyId), transport);
-        if (outcome.status !== 'succeeded') return;
-        dispatchListEvent({ type: 'accountDeleted', keyId, credentialId: account.credentialId });
-        showToast({ title: 'Deleted', detail: getDisplayLabel(account).title });
+        const { credentialId } = account;
+        if (outcome.status === 'succeeded') {
+          dispatchListEvent({ type: 'accountDeleted', keyId, credentialId });
+          showToast({ title: 'Deleted', detail: getDisplayLabel(account).title });
+        } else if (outcome.status === 'cancelled' && outcome.wasWriteSent) {
+          dispatchListEvent({ type: 'writeInterrupted', credentialId });
+          showToast({
+            title: 'Delete interrupted',
+            detail: 'Read your key to check',
+            isError: true,
+          });
+        }
       },
 
       async saveAccount(draft, transport) {
@@ -69,8 +78,8 @@ export function useKeyActions(): KeyActions {
           highlightRow({ credentialId, reason: 'saved' });
           const detail = reading ? getDisplayLabel(draft).title : 'Read the key to see its code';
           showToast({ title: 'Saved', detail });
-        } else if (outcome.status === 'cancelled' && outcome.wasPutSent) {
-          dispatchListEvent({ type: 'saveInterrupted', credentialId });
+        } else if (outcome.status === 'cancelled' && outcome.wasWriteSent) {
+          dispatchListEvent({ type: 'writeInterrupted', credentialId });
         }
         return outcome;
       },

@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useOnBackground } from './useForeground';
+import { useIsAppActive, useOnBackground } from './useForeground';
 
-/** A value that returns to null after its duration, or when the app goes to the background. */
+/**
+ * A value that returns to null after its duration, or when the app goes to the background. The
+ * duration starts once the user can see the app: the iOS NFC sheet covers it for some seconds.
+ */
 export function useTransientValue<Value>(): [
   Value | null,
   (value: Value, durationMs: number) => void,
 ] {
   const [entry, setEntry] = useState<{ value: Value; durationMs: number } | null>(null);
+  const isAppActive = useIsAppActive();
   const clearValue = useCallback(() => setEntry(null), []);
   const showValue = useCallback(
     (value: Value, durationMs: number) => setEntry({ value, durationMs }),
@@ -16,10 +20,10 @@ export function useTransientValue<Value>(): [
 
   useOnBackground(clearValue);
   useEffect(() => {
-    if (!entry) return;
+    if (!entry || !isAppActive) return;
     const timer = setTimeout(clearValue, entry.durationMs);
     return () => clearTimeout(timer);
-  }, [entry, clearValue]);
+  }, [entry, isAppActive, clearValue]);
 
   return [entry?.value ?? null, showValue];
 }

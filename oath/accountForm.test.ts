@@ -71,6 +71,18 @@ describe.each<[string, Partial<AccountFormValues>, string]>([
   ['the period prefix', { issuer: '', period: '120' }, 'a'.repeat(60)],
   ['the prefix "30/"', { issuer: '' }, '15/'.padEnd(61, 'a')],
 ])('the ID limit counts %s', (_description, overrides, longestName) => {
+  test('an excess is reported on the issuer when that is the longer field', () => {
+    const result = validateAccountForm({
+      ...EMPTY_ACCOUNT_FORM,
+      issuer: 'A'.repeat(70),
+      name: 'n',
+    });
+    expect(result.errors).toMatchObject({
+      issuer: expect.stringMatching(/^Shorten/),
+      name: undefined,
+    });
+  });
+
   test('64 bytes fit', () => {
     expect(getAccountFormErrors(createValues({ ...overrides, name: longestName }))).toEqual({});
   });

@@ -55,17 +55,21 @@ function getIssuerError(issuer: string, type: OtpType): string | undefined {
   return undefined;
 }
 
-function getNameError(label: AccountLabel, type: OtpType, period: number): string | undefined {
-  if (label.name === '') return 'Account name is missing';
-  if (label.issuer === '' && label.name.includes(':')) {
+function getNameError({ issuer, name }: AccountLabel): string | undefined {
+  if (name === '') return 'Account name is missing';
+  if (issuer === '' && name.includes(':')) {
     return 'Account name can contain a colon only when there is an issuer';
   }
+  return undefined;
+}
+
+/** The error goes to the longer of the two fields that share the credential ID. */
+function getLengthErrors(label: AccountLabel, type: OtpType, period: number): AccountFormErrors {
   const excessByteCount =
     encodeCredentialId({ ...label, type, period }).length - MAX_CREDENTIAL_ID_BYTES;
-  if (excessByteCount > 0) {
-    return `Shorten the issuer or account name. The key has room for ${MAX_CREDENTIAL_ID_BYTES} bytes, and they are ${excessByteCount} over.`;
-  }
-  return undefined;
+  if (excessByteCount <= 0) return {};
+  const message = `Shorten the issuer or account name. The key has room for ${MAX_CREDENTIAL_ID_BYTES} bytes, and they are ${excessByteCount} over.`;
+  return label.issuer.length > label.name.length ? { issuer: message } : { name: message };
 }
 
 function parseFormSecret(text: string): FieldResult<Uint8Array> {
@@ -87,9 +91,10 @@ export function validateAccountForm(values: AccountFormValues): AccountFormResul
   const counter = parseCounter(
     type === 'hotp' ? values.counter.trim() : EMPTY_ACCOUNT_FORM.counter,
   );
+  const lengthErrors = getLengthErrors(label, type, period.ok ? period.value : DEFAULT_PERIOD);
   const errors: AccountFormErrors = {
-    issuer: getIssuerError(label.issuer, type),
-    name: getNameError(label, type, period.ok ? period.value : DEFAULT_PERIOD),
+    issuer: getIssuerError(label.issuer, type) ?? lengthErrors.issuer,
+    name: getNameError(label) ?? lengthErrors.name,
     secret: getFieldError(secret),
     period: getFieldError(period),
     counter: getFieldError(counter),

@@ -142,15 +142,15 @@ describe('accountSaved', () => {
   });
 });
 
-describe('saveInterrupted', () => {
+describe('writeInterrupted', () => {
   test('clears a list that has the account, which may be overwritten', async () => {
     const list = await applyRead(null, [TOTP_ACCOUNT]);
-    expect(reduceCodeList(list, { type: 'saveInterrupted', credentialId: 'totp' })).toBeNull();
+    expect(reduceCodeList(list, { type: 'writeInterrupted', credentialId: 'totp' })).toBeNull();
   });
 
   test('keeps a list that does not have the account', async () => {
     const list = await applyRead(null, [TOTP_ACCOUNT]);
-    expect(reduceCodeList(list, { type: 'saveInterrupted', credentialId: 'new' })).toBe(list);
+    expect(reduceCodeList(list, { type: 'writeInterrupted', credentialId: 'new' })).toBe(list);
   });
 });
 

@@ -32,8 +32,8 @@ export type CodeListEvent =
       reading: KeyReading | null;
       transport: TransportKind;
     }
-  /** A PUT was sent, and the key may or may not have stored it. */
-  | { type: 'saveInterrupted'; credentialId: string }
+  /** A PUT or DELETE was sent, and the key may or may not have applied it. */
+  | { type: 'writeInterrupted'; credentialId: string }
   | { type: 'cleared' };
 
 const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
@@ -131,8 +131,8 @@ export function reduceCodeList(list: CodeList | null, event: CodeListEvent): Cod
         event.reading,
         event.transport,
       );
-    case 'saveInterrupted':
-      // The listed type and codes of that account may be wrong now, and only a read can tell.
+    case 'writeInterrupted':
+      // That account's row may be wrong now, and only a read can tell.
       return list?.items.some((item) => item.account.credentialId === event.credentialId)
         ? null
         : list;

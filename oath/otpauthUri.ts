@@ -106,7 +106,7 @@ function parseParameter<Value>(
     return { ok: false, field, message: `Link has two different values for ${field}` };
   }
   if (TRAILING_PUNCTUATION.test(text)) {
-    return { ok: false, field, message: `Remove the punctuation mark after the link's ${field}` };
+    return { ok: false, field, message: `Remove the punctuation mark after the link’s ${field}` };
   }
   const result = parseText(text);
   return result.ok ? result : { ...result, field };

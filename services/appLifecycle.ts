@@ -13,9 +13,11 @@ export interface AppStateSource {
   addEventListener(type: 'change', listener: (state: AppStateStatus) => void): unknown;
 }
 
-/** `inactive` is ignored: iOS reports it under the system NFC sheet and its own dialogs. */
+/** `inactive` is not background: iOS reports it under the system NFC sheet and its own dialogs. */
 export function createAppLifecycle(appState: AppStateSource): AppLifecycle {
   const listeners = createListenerSet<boolean>();
+  const activeListeners = createListenerSet();
+  let isActive = appState.currentState !== 'background' && appState.currentState !== 'inactive';
   let isInForeground = appState.currentState !== 'background';
   let pendingRequestCount = 0;
   /** Set during a pause that a permission dialog caused: the time by which it must end. */
@@ -37,11 +39,15 @@ export function createAppLifecycle(appState: AppStateSource): AppLifecycle {
       pauseDeadlineMs = null;
       setIsInForeground(true);
     }
+    isActive = state === 'active';
+    activeListeners.notifyListeners();
   });
 
   return {
     isInForeground: () => isInForeground,
     subscribeToForeground: listeners.subscribe,
+    isActive: () => isActive,
+    subscribeToActive: activeListeners.subscribe,
     async runPermissionRequest(requestPermission) {
       pendingRequestCount += 1;
       try {

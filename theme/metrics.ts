@@ -1,4 +1,6 @@
 export const SCREEN_MARGIN = 20;
+/** Text that stands on the background is inset a little further than a field or a button. */
+export const TEXT_MARGIN = SCREEN_MARGIN + 4;
 export const MIN_TOUCH_TARGET = 48;
 export const BUTTON_HEIGHT = 56;
 export const BUTTON_GAP = 10;

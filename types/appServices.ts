@@ -8,6 +8,9 @@ export interface AppLifecycle {
   isInForeground(): boolean;
   /** Calls `listener` after each change of `isInForeground`. */
   subscribeToForeground(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** False also while a system sheet or dialog covers the app. */
+  isActive(): boolean;
+  subscribeToActive(listener: () => void): Unsubscribe;
   /** Android pauses the app under a permission dialog. That pause does not count as background. */
   runPermissionRequest<Result>(requestPermission: () => Promise<Result>): Promise<Result>;
 }

@@ -30,9 +30,9 @@ export default function AddMethodRoute(): ReactElement {
           detail="Type the secret the service shows you."
           onPress={() => router.navigate('/add/manual')}
         />
-        <View style={styles.assurance}>
+        <View style={styles.storageNote}>
           <AppIcon name="shield-key-outline" size={18} color="secondaryText" />
-          <AppText variant="detail" color="secondaryText" style={styles.assuranceText}>
+          <AppText variant="detail" color="secondaryText" style={styles.storageNoteText}>
             Saved on your key, never on this phone.
           </AppText>
         </View>
@@ -43,7 +43,7 @@ export default function AddMethodRoute(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-  assurance: {
+  storageNote: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     paddingVertical: 8,
   },
-  assuranceText: { flexShrink: 1 },
+  storageNoteText: { flexShrink: 1 },
 });

@@ -3,8 +3,10 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DiscardGuard } from '@/components/add/DiscardGuard';
+import { LINK_CLEARED_NOTICE } from '@/components/add/formNotices';
 import { AppText } from '@/components/ui/AppText';
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { Notice } from '@/components/ui/Notice';
 import { PillButton } from '@/components/ui/PillButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { TextField, UNLEARNED_KEYBOARD_TYPE } from '@/components/ui/TextField';
@@ -21,14 +23,22 @@ export default function PasteLinkRoute(): ReactElement {
   const { loadDraft } = useAccountForm();
   const [link, setLink] = useState('');
   const [error, setError] = useState<string>();
+  const [wasCleared, setWasCleared] = useState(false);
 
-  const changeLink = useCallback((text: string) => {
-    const isTooLong = text.length > MAX_INPUT_LENGTH;
-    setError(isTooLong ? LINK_TOO_LONG_MESSAGE : undefined);
-    if (!isTooLong) setLink(text);
-  }, []);
+  function changeLink(text: string): void {
+    // One character over the limit keeps the link refused, without rendering all of it.
+    setLink(text.slice(0, MAX_INPUT_LENGTH + 1));
+    setError(text.length > MAX_INPUT_LENGTH ? LINK_TOO_LONG_MESSAGE : undefined);
+  }
+
   const pasteLink = usePasteText({ onText: changeLink, onRefusal: setError });
-  useOnBackground(useCallback(() => changeLink(''), [changeLink]));
+  useOnBackground(
+    useCallback(() => {
+      setLink('');
+      setError(undefined);
+      if (link !== '') setWasCleared(true);
+    }, [link]),
+  );
 
   function submitLink(): void {
     const result = parseOtpauthUri(link);
@@ -49,6 +59,7 @@ export default function PasteLinkRoute(): ReactElement {
       footer={<PillButton label="Next" onPress={submitLink} />}
     >
       <FormScrollView>
+        {wasCleared && link === '' && <Notice {...LINK_CLEARED_NOTICE} />}
         <AppText color="secondaryText" style={styles.instruction}>
           Copy the setup link from the service, then paste it here.
         </AppText>

@@ -5,10 +5,11 @@ import { Divider } from 'react-native-paper';
 
 import appIcon from '@/assets/images/splash-icon.png';
 import { VERSION_TEXT } from '@/components/settings/appVersion';
-import { SettingRow, SETTINGS_MARGIN } from '@/components/settings/SettingRow';
+import { SettingRow } from '@/components/settings/SettingRow';
 import { AppIcon, type IconName } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { TEXT_MARGIN } from '@/theme/metrics';
 
 const PRINCIPLES: { icon: IconName; text: string }[] = [
   { icon: 'key-outline', text: 'Secrets stay on your key' },
@@ -47,7 +48,7 @@ export default function AboutRoute(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 18, paddingHorizontal: SETTINGS_MARGIN, paddingTop: 28 },
+  summary: { gap: 18, paddingHorizontal: TEXT_MARGIN, paddingTop: 28 },
   icon: { width: 96, height: 96 },
   titles: { gap: 6, paddingBottom: 10 },
   principle: { flexDirection: 'row', alignItems: 'center', gap: 14 },

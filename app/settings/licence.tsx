@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import NotFoundRoute from '@/app/+not-found';
+import { NotFoundScreen } from '@/components/NotFoundScreen';
 import { getLicenceParagraphs, LICENCE_ENTRIES } from '@/components/settings/licenceCatalog';
-import { SETTINGS_MARGIN } from '@/components/settings/SettingRow';
 import { AppText } from '@/components/ui/AppText';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { TEXT_MARGIN } from '@/theme/metrics';
 
 export default function LicenceRoute(): ReactElement {
   const { name } = useLocalSearchParams<{ name?: string }>();
   const entry = LICENCE_ENTRIES.find((candidate) => candidate.name === name);
-  if (!entry) return <NotFoundRoute />;
+  if (!entry) return <NotFoundScreen />;
 
   return (
     <ScreenFrame title="Licence">
@@ -37,6 +37,6 @@ export default function LicenceRoute(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingHorizontal: SETTINGS_MARGIN, paddingVertical: 16 },
+  content: { gap: 16, paddingHorizontal: TEXT_MARGIN, paddingVertical: 16 },
   titles: { gap: 4 },
 });

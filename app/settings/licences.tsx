@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { LICENCE_ENTRIES, type LicenceEntry } from '@/components/settings/licenceCatalog';
-import { ListRow } from '@/components/settings/SettingRow';
+import { ListRow } from '@/components/settings/ListRow';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';

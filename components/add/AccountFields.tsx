@@ -9,6 +9,7 @@ import { MaskedField } from '@/components/ui/MaskedField';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { usePasteText } from '@/hooks/usePasteText';
 import type { AccountFormErrors, AccountFormValues, TextFieldName } from '@/oath/accountForm';
+import { MAX_INPUT_LENGTH } from '@/oath/fieldRules';
 import { findBrand } from '@/theme/brands';
 
 import { ChoiceField } from './ChoiceField';
@@ -34,7 +35,9 @@ interface AccountFieldsProps {
   values: AccountFormValues;
   errors: AccountFormErrors;
   inputRefs: InputRefs;
+  isSecretRevealed: boolean;
   onChange(changes: Partial<AccountFormValues>): void;
+  onChangeSecretRevealed(isRevealed: boolean): void;
   onPasteRefused(message: string): void;
 }
 
@@ -42,7 +45,9 @@ export function AccountFields({
   values,
   errors,
   inputRefs,
+  isSecretRevealed,
   onChange,
+  onChangeSecretRevealed,
   onPasteRefused,
 }: AccountFieldsProps): ReactElement {
   const pasteSecret = usePasteText({
@@ -58,6 +63,8 @@ export function AccountFields({
       value: values[fieldName],
       error: errors[fieldName],
       inputRef: inputRefs[fieldName],
+      // Far above any valid value, so a cut input still fails validation.
+      maxLength: MAX_INPUT_LENGTH,
       returnKeyType: nextFieldName ? 'next' : 'done',
       submitBehavior: nextFieldName ? 'submit' : 'blurAndSubmit',
       onChangeText: (text) => onChange({ [fieldName]: text }),
@@ -89,6 +96,8 @@ export function AccountFields({
       <MaskedField
         {...getFieldProps('secret')}
         label="Secret"
+        isRevealed={isSecretRevealed}
+        onChangeRevealed={onChangeSecretRevealed}
         placeholder="Base32 setup key"
         trailing={
           <IconAction

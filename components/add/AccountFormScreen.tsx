@@ -3,8 +3,8 @@ import { type ReactElement, useCallback, useEffect, useReducer, useRef, useState
 import type { TextInput } from 'react-native';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { GuardedButton } from '@/components/ui/GuardedButton';
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
-import { PillButton } from '@/components/ui/PillButton';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAccountForm } from '@/contexts/AccountFormContext';
 import { useDefaultTransport } from '@/contexts/DefaultTransportContext';
@@ -44,7 +44,8 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
   const [areErrorsVisible, setAreErrorsVisible] = useState(hasInput);
   const [pasteError, setPasteError] = useState<string>();
   const [notice, setNotice] = useState<NoticeProps | null>(null);
-  // A new key returns the fields to their top, where the notice is, and masks the secret again.
+  const [isSecretRevealed, setIsSecretRevealed] = useState(false);
+  // A new key returns the fields to their top, where the notice is.
   const [fieldsKey, remountFields] = useReducer((key: number) => key + 1, 0);
   const fieldErrors = areErrorsVisible ? getAccountFormErrors(values) : {};
 
@@ -53,6 +54,7 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
     useCallback(() => {
       setAreErrorsVisible(false);
       setPasteError(undefined);
+      setIsSecretRevealed(false);
       if (hasInput) setNotice(CLEARED_NOTICE);
       remountFields();
     }, [hasInput]),
@@ -69,18 +71,21 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
     setAreErrorsVisible(!result.ok);
     if (!result.ok) {
       haptics.playHaptic('error');
+      // A masked secret cannot be proofread, and iOS erases one on the first keystroke.
+      if (result.errors.secret && values.secret !== '') setIsSecretRevealed(true);
       const invalidFieldName = TEXT_FIELD_NAMES.find((fieldName) => result.errors[fieldName]);
       if (invalidFieldName) inputRefs[invalidFieldName].current?.focus();
       return;
     }
 
     setNotice(null);
+    setIsSecretRevealed(false);
     const outcome = await saveAccount(result.draft, transport);
     if (outcome.status === 'succeeded') {
       clearForm();
       router.dismissTo('/');
     } else if (outcome.status === 'cancelled') {
-      if (outcome.wasPutSent) clearForm();
+      if (outcome.wasWriteSent) clearForm();
       const failureNotice = getSaveFailureNotice(outcome, transport);
       if (failureNotice) {
         setNotice(failureNotice);
@@ -93,7 +98,7 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
     <ScreenFrame
       title={title}
       isForm
-      footer={<PillButton label="Save" onPress={() => void submitForm()} />}
+      footer={<GuardedButton label="Save" onPress={() => void submitForm()} />}
     >
       <FormScrollView key={fieldsKey}>
         {notice && <Notice {...notice} />}
@@ -101,6 +106,8 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
           values={values}
           errors={{ ...fieldErrors, secret: pasteError ?? fieldErrors.secret }}
           inputRefs={inputRefs}
+          isSecretRevealed={isSecretRevealed}
+          onChangeSecretRevealed={setIsSecretRevealed}
           onChange={handleChange}
           onPasteRefused={setPasteError}
         />

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { BUTTON_IN_ROW, ButtonRow, PillButton } from '@/components/ui/PillButton';
+import { BUTTON_IN_ROW, ButtonRow } from '@/components/ui/ButtonRow';
+import { PillButton } from '@/components/ui/PillButton';
 
 /** The ways to add an account without the camera. */
 export function OtherMethodButtons(): ReactElement {

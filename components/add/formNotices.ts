@@ -11,13 +11,18 @@ export const CLEARED_NOTICE: NoticeProps = {
     'Lazuli forgets what you entered when you leave the app. Copy the secret first, then fill in the rest.',
 };
 
+export const LINK_CLEARED_NOTICE: NoticeProps = {
+  ...CLEARED_NOTICE,
+  detail: 'Lazuli forgets a link when you leave the app.',
+};
+
 /** Explains a write that ended without success. Null when the user simply cancelled it. */
 export function getSaveFailureNotice(
-  { errorCode, wasPutSent }: CancelledOutcome,
+  { errorCode, wasWriteSent }: CancelledOutcome,
   transport: TransportKind,
 ): NoticeProps | null {
   const errorText = errorCode && getErrorText(errorCode, transport);
-  if (wasPutSent && !errorText?.isFinal) {
+  if (wasWriteSent && !errorText?.isFinal) {
     return {
       icon: 'alert-circle-outline',
       tone: 'error',
@@ -32,6 +37,6 @@ export function getSaveFailureNotice(
     icon,
     tone: 'error',
     title,
-    detail: wasPutSent ? `${detail} The form was cleared for your safety.` : detail,
+    detail: wasWriteSent ? `${detail} The form was cleared for your safety.` : detail,
   };
 }

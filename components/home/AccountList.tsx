@@ -50,10 +50,15 @@ export function AccountList({ items, actions }: AccountListProps): ReactElement 
     return () => clearTimeout(timer);
   }, [savedIndex]);
 
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       {isSearchable && (
-        <SearchField accountCount={items.length} query={query} onChangeQuery={setQuery} />
+        <SearchField accountCount={items.length} query={query} onChangeQuery={changeQuery} />
       )}
       <FlatList
         ref={listRef}

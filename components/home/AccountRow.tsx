@@ -155,7 +155,13 @@ const styles = StyleSheet.create({
     paddingLeft: SCREEN_MARGIN,
     paddingRight: INDICATOR_INSET + MIN_TOUCH_TARGET + 2,
   },
-  texts: { flex: 1, alignSelf: 'stretch', paddingVertical: VERTICAL_PADDING },
+  // The reduced padding leaves the code slack for pixel rounding.
+  texts: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingTop: VERTICAL_PADDING - 1,
+    paddingBottom: VERTICAL_PADDING - 3,
+  },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   issuer: { flexShrink: 0, maxWidth: '60%' },
   name: { flexShrink: 1 },

@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/AppText';
 import { useClockValue } from '@/hooks/useClockValue';
 import type { RowState } from '@/oath/codeList';
 import { EXPIRY_MARGIN_SECONDS, type ReadyCode } from '@/oath/timeStep';
-import { TYPOGRAPHY } from '@/theme/typography';
 
 import { groupCodeDigits, ROW_STATUS_TEXT } from './rowText';
 
@@ -26,13 +25,7 @@ export function RowCode({ result: { code, validTo } }: { result: ReadyCode }): R
 export function RowStatus({ rowState }: { rowState: Exclude<RowState, 'ready'> }): ReactElement {
   if (rowState === 'unsupported') {
     return (
-      <AppText
-        variant="detail"
-        color="secondaryText"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.unsupported}
-      >
+      <AppText variant="detail" color="secondaryText" numberOfLines={2} adjustsFontSizeToFit>
         {ROW_STATUS_TEXT.unsupported}
       </AppText>
     );
@@ -52,5 +45,4 @@ export function RowStatus({ rowState }: { rowState: Exclude<RowState, 'ready'> }
 
 const styles = StyleSheet.create({
   expired: { fontWeight: '400' },
-  unsupported: { lineHeight: TYPOGRAPHY.code.lineHeight / 2 },
 });

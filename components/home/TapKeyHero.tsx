@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ANTENNA_POSITION } from '@/components/prompt/errorText';
+import { ANTENNA_POSITION } from '@/components/prompt/antennaPosition';
 import { AppText } from '@/components/ui/AppText';
 import { KeyArtwork } from '@/components/ui/KeyArtwork';
 import { PulseRings } from '@/components/ui/PulseRings';

@@ -16,7 +16,7 @@ test.each([
 ])('warns that the clock is %s', (description, offsetMs) => {
   expect(getClockWarningText({ offsetMs, isAutomaticTimeEnabled: true })).toMatchObject({
     tone: 'warning',
-    title: `Your phone's clock is ${description}`,
+    title: `Your phone’s clock is ${description}`,
   });
 });
 

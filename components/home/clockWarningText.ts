@@ -25,7 +25,7 @@ export function getClockWarningText({
   const direction = offsetMs > 0 ? 'fast' : 'slow';
   return {
     tone: 'warning',
-    title: `Your phone's clock is ${formatDuration(Math.abs(offsetMs))} ${direction}`,
+    title: `Your phone’s clock is ${formatDuration(Math.abs(offsetMs))} ${direction}`,
     detail: 'Codes may be refused.',
   };
 }

@@ -11,6 +11,7 @@ interface PasswordEntryProps {
 
 export function PasswordEntry({ rejection, onSubmit }: PasswordEntryProps): ReactElement {
   const [password, setPassword] = useState('');
+  const [isRevealed, setIsRevealed] = useState(false);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
 
   function submitPassword(): void {
@@ -24,6 +25,8 @@ export function PasswordEntry({ rejection, onSubmit }: PasswordEntryProps): Reac
         label="Password"
         value={password}
         error={wasSubmittedEmpty && password === '' ? 'Password is missing' : rejection}
+        isRevealed={isRevealed}
+        onChangeRevealed={setIsRevealed}
         autoFocus
         returnKeyType="go"
         onChangeText={setPassword}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { GuardedButton } from '@/components/ui/GuardedButton';
 import { PillButton } from '@/components/ui/PillButton';
 import { useOperationRunner } from '@/contexts/OperationContext';
 import type { ActiveOperation } from '@/oath/runner/operationState';
@@ -12,13 +13,13 @@ import { getPasswordError } from './promptText';
 export function PromptActions({ state }: { state: ActiveOperation }): ReactElement {
   const { cancelOperation, confirmOverwrite, retryOperation, submitPassword } =
     useOperationRunner();
-  const cancelLink = <PillButton label="Cancel" variant="text" onPress={cancelOperation} />;
+  const cancelLink = <GuardedButton label="Cancel" variant="text" onPress={cancelOperation} />;
 
   switch (state.status) {
     case 'waiting':
     case 'talking':
     case 'awaitingTouch':
-      return <PillButton label="Cancel" variant="secondary" onPress={cancelOperation} />;
+      return <GuardedButton label="Cancel" variant="secondary" onPress={cancelOperation} />;
     case 'done':
       return <PillButton label="Done" variant="secondary" onPress={cancelOperation} />;
     case 'needsPassword':
@@ -37,7 +38,7 @@ export function PromptActions({ state }: { state: ActiveOperation }): ReactEleme
       );
     case 'failed':
       if (getErrorText(state.errorCode, state.details.transport).isFinal) {
-        return <PillButton label="Close" onPress={cancelOperation} />;
+        return <GuardedButton label="Close" onPress={cancelOperation} />;
       }
       return (
         <>

@@ -10,7 +10,7 @@ import { useLoopProgress } from '@/hooks/useLoopProgress';
 import { KEY_COLORS_ON_BRAND } from '@/theme/keyArtwork';
 import type { TransportKind } from '@/types/keyTransport';
 
-import { ANTENNA_POSITION } from './errorText';
+import { ANTENNA_POSITION } from './antennaPosition';
 
 const SLIDE_DURATION_MS = 2_400;
 const DRAWING_SIZE = 164;

@@ -1,8 +1,8 @@
-import { Platform } from 'react-native';
-
 import type { IconName } from '@/components/ui/AppIcon';
 import type { KeyErrorCode } from '@/oath/keyError';
 import type { TransportKind } from '@/types/keyTransport';
+
+import { ANTENNA_POSITION } from './antennaPosition';
 
 export interface ErrorText {
   icon: IconName;
@@ -11,9 +11,6 @@ export interface ErrorText {
   /** The same request cannot succeed on this key, so the prompt offers no "Try again". */
   isFinal?: boolean;
 }
-
-/** An iPhone's NFC antenna is at its top edge. */
-export const ANTENNA_POSITION = Platform.OS === 'ios' ? 'top' : 'back';
 
 const GENERIC_FAILURE: ErrorText = {
   icon: 'alert-circle-outline',

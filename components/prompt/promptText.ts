@@ -1,8 +1,9 @@
-import { getDisplayLabel } from '@/oath/labelText';
+import { type DisplayLabel, getDisplayLabel } from '@/oath/labelText';
 import type { OperationSubject } from '@/oath/runner/keyOperation';
 import type { ActiveOperation, OperationDetails } from '@/oath/runner/operationState';
 
-import { ANTENNA_POSITION, getErrorText } from './errorText';
+import { ANTENNA_POSITION } from './antennaPosition';
+import { getErrorText } from './errorText';
 
 export interface PromptText {
   title: string;
@@ -16,8 +17,9 @@ const TEXT_BY_OPERATION: Record<OperationSubject['kind'], { progress: string; su
   delete: { progress: 'Deleting from your key', success: 'Deleted from your key' },
 };
 
-function getAccountTitle(subject: OperationSubject): string {
-  return subject.kind === 'read' ? 'your accounts' : getDisplayLabel(subject.label).title;
+/** A read concerns no single account, and shows no text that names one. */
+function getSubjectLabel(subject: OperationSubject): DisplayLabel {
+  return getDisplayLabel(subject.kind === 'read' ? { issuer: '', name: '' } : subject.label);
 }
 
 function getWaitingText({
@@ -33,7 +35,7 @@ function getWaitingText({
   }
   const isNfc = transport === 'nfc';
   const instruction = isNfc
-    ? 'Keep it still until you feel a buzz.'
+    ? 'Keep it still until you see the check mark.'
     : 'Lay it flat on the reader, or plug it in.';
   return {
     title: isNfc
@@ -41,16 +43,16 @@ function getWaitingText({
       : 'Put your key on the reader',
     detail:
       subject.kind === 'delete'
-        ? `This deletes ${getAccountTitle(subject)} from the key.`
+        ? `This deletes ${getSubjectLabel(subject).title} from the key.`
         : instruction,
   };
 }
 
 function getOverwriteText(subject: OperationSubject): PromptText {
-  const name = subject.kind === 'read' ? '' : getDisplayLabel(subject.label).subtitle;
+  const { title, subtitle } = getSubjectLabel(subject);
   return {
-    title: `Replace ${getAccountTitle(subject)}?`,
-    detail: `This key already has ${name || 'this account'}. Replacing it erases the old secret for good, and its codes stop working.`,
+    title: `Replace ${title}?`,
+    detail: `This key already has ${subtitle || 'this account'}. Replacing it erases the old secret for good, and its codes stop working.`,
   };
 }
 
@@ -64,11 +66,11 @@ export function getPromptText(state: ActiveOperation): PromptText {
     case 'awaitingTouch':
       return {
         title: 'Touch your key',
-        detail: `Press its button to get the code for ${getAccountTitle(subject)}.`,
+        detail: `Press its button to get the code for ${getSubjectLabel(subject).title}.`,
       };
     case 'needsPassword':
       return {
-        title: "Enter the key's password",
+        title: 'Enter the key’s password',
         detail: 'It is forgotten when you leave the app.',
       };
     case 'needsOverwriteConfirmation':

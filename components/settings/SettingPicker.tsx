@@ -7,8 +7,8 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettings } from '@/contexts/SettingsContext';
 
+import { ListRow } from './ListRow';
 import { SETTING_DESCRIPTIONS, type SettingName } from './settingOptions';
-import { ListRow } from './SettingRow';
 
 /** A full page with the options of one setting. A choice takes effect at once. */
 export function SettingPicker({ name }: { name: SettingName }): ReactElement {

@@ -1,33 +1,9 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider, TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import type { ReactElement } from 'react';
 
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
-import { SCREEN_MARGIN } from '@/theme/metrics';
 
-export const SETTINGS_MARGIN = SCREEN_MARGIN + 4;
-
-type ListRowProps = PropsWithChildren<
-  Pick<TouchableRippleProps, 'role' | 'aria-label' | 'aria-checked' | 'onPress'> & {
-    trailing: ReactNode;
-  }
->;
-
-/** The frame that setting, option and licence rows share. */
-export function ListRow({ trailing, children, ...pressableProps }: ListRowProps): ReactElement {
-  return (
-    <>
-      <TouchableRipple {...pressableProps}>
-        <View style={styles.content}>
-          <View style={styles.texts}>{children}</View>
-          {trailing}
-        </View>
-      </TouchableRipple>
-      <Divider bold style={styles.divider} />
-    </>
-  );
-}
+import { ListRow } from './ListRow';
 
 interface SettingRowProps {
   label: string;
@@ -51,15 +27,3 @@ export function SettingRow({ label, value, onPress }: SettingRowProps): ReactEle
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: SETTINGS_MARGIN,
-    paddingVertical: 17,
-  },
-  texts: { flex: 1 },
-  divider: { marginHorizontal: SETTINGS_MARGIN },
-});

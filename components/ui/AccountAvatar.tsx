@@ -35,7 +35,7 @@ export function AccountAvatar({
   const colors = useColors();
   const brand = findBrand(label.issuer);
   const brandColor = isDimmed ? colors.outline : brand?.color;
-  const backgroundColor = brand ? brandColor : colors.container;
+  const backgroundColor = brand ? brandColor : colors.accentContainer;
 
   return (
     <View
@@ -50,7 +50,7 @@ export function AccountAvatar({
       ) : (
         <AppText
           variant="header"
-          color={isDimmed ? 'expiredText' : 'accent'}
+          color={isDimmed ? 'secondaryText' : 'accent'}
           allowFontScaling={false}
           style={styles.monogram}
         >

@@ -19,5 +19,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  return <Text {...textProps} style={[TYPOGRAPHY[variant], { color: colors[color] }, style]} />;
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
+  // A fixed line height never shrinks, so text that is one pixel too tall would fit at no size.
+  const lineStyle = textProps.adjustsFontSizeToFit ? { includeFontPadding: false } : { lineHeight };
+  return <Text {...textProps} style={[font, lineStyle, { color: colors[color] }, style]} />;
 }

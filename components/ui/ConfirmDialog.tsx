@@ -11,9 +11,10 @@ import { useColors } from '@/hooks/useColors';
 
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
+import { BUTTON_IN_ROW, ButtonRow } from './ButtonRow';
 import { ConfirmButton } from './ConfirmButton';
 import { IconBadge } from './IconBadge';
-import { BUTTON_IN_ROW, ButtonRow, PillButton } from './PillButton';
+import { PillButton } from './PillButton';
 import { SurfaceTheme } from './SurfaceTheme';
 
 const DIALOG_MARGIN = 24;

@@ -1,11 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { IconAction } from './IconAction';
 import { TextField, type TextFieldProps, UNLEARNED_KEYBOARD_TYPE } from './TextField';
 
+interface MaskedFieldProps extends TextFieldProps {
+  isRevealed: boolean;
+  onChangeRevealed(isRevealed: boolean): void;
+}
+
 /** A field for a secret or a password, with a toggle that reveals it. */
-export function MaskedField({ trailing, ...fieldProps }: TextFieldProps): ReactElement {
-  const [isRevealed, setIsRevealed] = useState(false);
+export function MaskedField({
+  isRevealed,
+  onChangeRevealed,
+  trailing,
+  ...fieldProps
+}: MaskedFieldProps): ReactElement {
   return (
     <TextField
       {...fieldProps}
@@ -19,7 +28,7 @@ export function MaskedField({ trailing, ...fieldProps }: TextFieldProps): ReactE
             label={`${isRevealed ? 'Hide' : 'Show'} ${fieldProps.label.toLowerCase()}`}
             color="secondaryText"
             iconSize={22}
-            onPress={() => setIsRevealed(!isRevealed)}
+            onPress={() => onChangeRevealed(!isRevealed)}
           />
         </>
       }

@@ -1,10 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useColors } from '@/hooks/useColors';
 import type { ColorToken } from '@/theme/colors';
-import { BUTTON_GAP, BUTTON_HEIGHT } from '@/theme/metrics';
+import { BUTTON_HEIGHT } from '@/theme/metrics';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -59,13 +59,6 @@ export function PillButton({
   );
 }
 
-/** Sets buttons side by side, and stacks them when their labels need the width. */
-export function ButtonRow({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.row}>{children}</View>;
-}
-
-export const BUTTON_IN_ROW: ViewStyle = { flexGrow: 1, minWidth: '47%', maxWidth: '100%' };
-
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
@@ -81,5 +74,4 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
 });

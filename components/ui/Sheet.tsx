@@ -129,7 +129,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  closing: { pointerEvents: 'none' },
+  // Absorbs the second half of a double tap on the button that closed the sheet.
+  closing: { pointerEvents: 'box-only' },
   background: {
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,

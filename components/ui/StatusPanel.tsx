@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsCompactWindow } from '@/hooks/useIsCompactWindow';
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { TEXT_MARGIN } from '@/theme/metrics';
 
 import type { IconName } from './AppIcon';
 import { AppText } from './AppText';
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 26,
-    paddingHorizontal: SCREEN_MARGIN + 4,
+    paddingHorizontal: TEXT_MARGIN,
     paddingBottom: 32,
   },
   texts: { gap: 8 },

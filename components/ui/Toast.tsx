@@ -27,7 +27,7 @@ export function Toast(): ReactElement | null {
             {message.title}
           </AppText>
           {message.detail && (
-            <AppText variant="detail" color="divider" numberOfLines={2} style={styles.detail}>
+            <AppText variant="detail" color="background" numberOfLines={2} style={styles.detail}>
               {message.detail}
             </AppText>
           )}

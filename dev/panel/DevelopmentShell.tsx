@@ -23,7 +23,7 @@ export function DevelopmentShell({ standIns, children }: DevelopmentShellProps):
   const narrowPanelStyle = isPanelOpen ? styles.overlayPanel : styles.hidden;
 
   return (
-    <View style={[styles.fill, isWide && styles.desk]}>
+    <View style={[styles.fill, isWide && styles.wideLayout]}>
       <View testID="phone" style={isWide ? styles.phone : styles.fill}>
         {children}
       </View>
@@ -48,7 +48,7 @@ export function DevelopmentShell({ standIns, children }: DevelopmentShellProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  desk: {
+  wideLayout: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

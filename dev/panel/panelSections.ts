@@ -8,7 +8,7 @@ import { ACCURATE_CLOCK, type StandIns } from '../standIns/createStandIns';
 export interface PanelSection {
   title: string;
   note?: string;
-  /** A choice starts on its first control and shows the last one pressed. */
+  /** A choice marks its last pressed control, so it suits only state that the app cannot change. */
   kind: 'actions' | 'choice';
   controls: Record<string, () => void>;
 }
@@ -33,7 +33,7 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
 
   function changeClock(status: ClockStatus): void {
     standIns.setClockStatus(status);
-    standIns.leaveAndReturn();
+    standIns.simulateBackgroundCycle();
   }
 
   return [
@@ -96,7 +96,7 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
     },
     {
       title: 'Camera',
-      kind: 'choice',
+      kind: 'actions',
       controls: {
         'Camera works': () => camera.setMode('working'),
         'Camera denied': () => camera.setMode('denied'),
@@ -105,7 +105,7 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
     },
     {
       title: 'NFC',
-      kind: 'choice',
+      kind: 'actions',
       controls: {
         'NFC on': () => key.setAvailability('available'),
         'NFC off': () => key.setAvailability('disabled'),
@@ -132,7 +132,7 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
     },
     {
       title: 'Clock',
-      kind: 'choice',
+      kind: 'actions',
       controls: {
         Accurate: () => changeClock(ACCURATE_CLOCK),
         '7 minutes fast': () =>
@@ -143,7 +143,7 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
     {
       title: 'App',
       kind: 'actions',
-      controls: { 'Background and return': standIns.leaveAndReturn },
+      controls: { 'Background and return': standIns.simulateBackgroundCycle },
     },
   ];
 }

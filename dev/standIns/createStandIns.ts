@@ -32,7 +32,7 @@ export interface StandIns {
   /** The app reads the status when it next returns to the foreground. */
   setClockStatus(status: ClockStatus): void;
   /** Sends the app to the background and brings it back. */
-  leaveAndReturn(): void;
+  simulateBackgroundCycle(): void;
 }
 
 export function createStandIns({
@@ -45,10 +45,10 @@ export function createStandIns({
   const lifecycle = createAppLifecycle(appState);
   const key = new FakeKey(applet, keyOptions);
   const reader = new SimulatedUsbReader(applet);
-  const camera = createFakeCamera(leaveAndReturn);
+  const camera = createFakeCamera(simulateBackgroundCycle);
   let clockStatus = ACCURATE_CLOCK;
 
-  function leaveAndReturn(): void {
+  function simulateBackgroundCycle(): void {
     appState.setState('background');
     setTimeout(() => appState.setState('active'), 100);
   }
@@ -58,7 +58,7 @@ export function createStandIns({
     reader,
     camera,
     appState,
-    leaveAndReturn,
+    simulateBackgroundCycle,
     setApplet(newApplet) {
       key.setApplet(newApplet);
       reader.setApplet(newApplet);
@@ -77,7 +77,7 @@ export function createStandIns({
         getClockStatus: () => clockStatus,
         async openDateSettings() {
           clockStatus = ACCURATE_CLOCK;
-          leaveAndReturn();
+          simulateBackgroundCycle();
         },
       },
       lifecycle,

@@ -13,8 +13,8 @@ export interface FakeCamera extends CameraService {
   showCode(text: string): void;
 }
 
-/** `visitSystemSettings` simulates leaving the app, during which the user allows the camera. */
-export function createFakeCamera(visitSystemSettings: () => void): FakeCamera {
+/** `simulateBackgroundCycle` simulates leaving the app, during which the user allows the camera. */
+export function createFakeCamera(simulateBackgroundCycle: () => void): FakeCamera {
   const scanListeners = createListenerSet<string>();
   let mode: CameraMode = 'working';
 
@@ -44,7 +44,7 @@ export function createFakeCamera(visitSystemSettings: () => void): FakeCamera {
     requestPermission: async () => mode !== 'denied',
     async openSystemSettings() {
       mode = 'working';
-      visitSystemSettings();
+      simulateBackgroundCycle();
     },
     setMode(newMode) {
       mode = newMode;

@@ -65,7 +65,7 @@ export class CardSlot {
   }
 
   /** Resolves with null when the key has no power, or loses it before it responds. */
-  async exchangeApdu(commandApdu: Uint8Array): Promise<Uint8Array | null> {
+  async transferApdu(commandApdu: Uint8Array): Promise<Uint8Array | null> {
     const lossTiming = this.keyLoss?.exchangeIndex === this.exchangeCount && this.keyLoss.timing;
     this.exchangeCount += 1;
     this.commandLog.push(commandApdu.slice());

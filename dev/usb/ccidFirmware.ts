@@ -89,7 +89,7 @@ export class CcidFirmware {
 
   private async forwardApdu(command: HostCommand): Promise<void> {
     this.pendingCommand = command;
-    const response = await this.slot.exchangeApdu(command.payload);
+    const response = await this.slot.transferApdu(command.payload);
     this.pendingCommand = null;
     if (!response) return this.sendFailure(command, SlotError.cardMute);
     this.remainingResponse = response;

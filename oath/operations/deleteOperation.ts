@@ -8,7 +8,8 @@ export function createDeleteOperation(account: KeyAccount, keyId: string): KeyOp
   return {
     subject: { kind: 'delete', label: account },
     requiredKeyId: keyId,
-    async execute(session) {
+    async execute(session, context) {
+      context.reportWriteSent();
       try {
         await session.deleteCredential(account.rawCredentialId);
       } catch (error) {

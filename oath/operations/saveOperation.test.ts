@@ -59,7 +59,7 @@ test('a full key reports storageFull after PUT', async () => {
   expect(request.outcome).toEqual({
     status: 'cancelled',
     errorCode: 'storageFull',
-    wasPutSent: true,
+    wasWriteSent: true,
   });
 });
 
@@ -81,7 +81,7 @@ describe('an overwrite', () => {
     const { cancelOperation, startSave } = setUpRunner();
     const request = await startSave(STORED_LABEL);
     await cancelOperation();
-    expect(request.outcome).toEqual({ status: 'cancelled', errorCode: null, wasPutSent: false });
+    expect(request.outcome).toEqual({ status: 'cancelled', errorCode: null, wasWriteSent: false });
   });
 
   test('that is confirmed replaces the secret, also on a full key', async () => {
@@ -147,7 +147,7 @@ describe('a retried save', () => {
     await retryOperation();
     await advanceTime(30_000);
     await cancelOperation();
-    expect(request.outcome).toMatchObject({ errorCode: 'scanTimeout', wasPutSent: true });
+    expect(request.outcome).toMatchObject({ errorCode: 'scanTimeout', wasWriteSent: true });
   });
 });
 

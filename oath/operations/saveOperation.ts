@@ -54,7 +54,7 @@ export function createSaveOperation(draft: AccountDraft): KeyOperation<KeyReadin
     async execute(session, context) {
       assertFirmwareSupport(draft, session.firmwareVersion);
       await assertNoUnconfirmedOverwrite(session, context, encodeCredentialId(draft));
-      context.reportPutSent();
+      context.reportWriteSent();
       await session.putCredential(draft);
       return readKey(session, context).catch(() => null);
     },

@@ -12,7 +12,7 @@ export interface OperationContext {
   overwriteKeyId: string | null;
   /** Shows the touch prompt if `calculation` stays pending, and reports whether it did. */
   watchForTouch(calculation: Promise<string>): Promise<{ code: string; didWaitForTouch: boolean }>;
-  reportPutSent(): void;
+  reportWriteSent(): void;
 }
 
 export interface KeyOperation<Result> {

@@ -85,7 +85,11 @@ test('closing a failed prompt reports its error', async () => {
   key.loseTagAt({ exchangeIndex: 0, timing: 'before' });
   const request = await startRead();
   await cancelOperation();
-  expect(request.outcome).toEqual({ status: 'cancelled', errorCode: 'tagLost', wasPutSent: false });
+  expect(request.outcome).toEqual({
+    status: 'cancelled',
+    errorCode: 'tagLost',
+    wasWriteSent: false,
+  });
 });
 
 test('a reset during the success display clears its timer', async () => {

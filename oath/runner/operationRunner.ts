@@ -20,7 +20,7 @@ export interface CancelledOutcome {
   status: 'cancelled';
   /** The error that the prompt showed when it was closed. */
   errorCode: KeyErrorCode | null;
-  wasPutSent: boolean;
+  wasWriteSent: boolean;
 }
 
 export type OperationOutcome<Result> =
@@ -113,7 +113,7 @@ export class OperationRunner {
     pendingOperation?.resolveAsCancelled({
       status: 'cancelled',
       errorCode: state.status === 'failed' ? state.errorCode : null,
-      wasPutSent: state.details.wasPutSent,
+      wasWriteSent: state.details.wasWriteSent,
     });
     this.dispatchEvent({ type: 'ended' });
   };

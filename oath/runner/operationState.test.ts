@@ -60,8 +60,8 @@ test('a retry does not answer the overwrite question', () => {
 });
 
 test('a new operation inherits no overwrite permission', () => {
-  const state = reduceEvents(createStart(), { type: 'putSent', keyId: KEY_ID }, createStart());
-  expect(state.details).toMatchObject({ overwriteKeyId: null, wasPutSent: false });
+  const state = reduceEvents(createStart(), { type: 'writeSent', keyId: KEY_ID }, createStart());
+  expect(state.details).toMatchObject({ overwriteKeyId: null, wasWriteSent: false });
 });
 
 describe('a refused touch', () => {

@@ -9,7 +9,8 @@ export interface OperationDetails {
   transport: TransportKind;
   /** The key on which the user confirmed an overwrite, or to which this save already sent PUT. */
   overwriteKeyId: string | null;
-  wasPutSent: boolean;
+  /** A PUT or DELETE was sent, so the key may have changed even if the operation fails. */
+  wasWriteSent: boolean;
   /** Over NFC, presenting the key is the touch. Once that lapses, it must be presented again. */
   requiresNewDiscovery: boolean;
 }
@@ -30,7 +31,7 @@ export type OperationEvent =
   | { type: 'started'; subject: OperationSubject; transport: TransportKind }
   | { type: 'connected' }
   | { type: 'touchRequested'; deadlineMs: number }
-  | { type: 'putSent'; keyId: string }
+  | { type: 'writeSent'; keyId: string }
   | { type: 'succeeded' }
   /** `keyId` is null when the attempt failed before SELECT was answered. */
   | { type: 'failed'; error: KeyError; keyId: string | null }
@@ -79,7 +80,7 @@ export function reduceOperationState(state: OperationState, event: OperationEven
         subject,
         transport,
         overwriteKeyId: null,
-        wasPutSent: false,
+        wasWriteSent: false,
         requiresNewDiscovery: false,
       },
     };
@@ -92,8 +93,8 @@ export function reduceOperationState(state: OperationState, event: OperationEven
       return { status: 'talking', details };
     case 'touchRequested':
       return { status: 'awaitingTouch', deadlineMs: event.deadlineMs, details };
-    case 'putSent':
-      return { ...state, details: { ...details, wasPutSent: true, overwriteKeyId: event.keyId } };
+    case 'writeSent':
+      return { ...state, details: { ...details, wasWriteSent: true, overwriteKeyId: event.keyId } };
     case 'succeeded':
       return { status: 'done', details };
     case 'failed':

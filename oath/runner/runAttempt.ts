@@ -1,7 +1,7 @@
 import type { ClosingMessage, KeyConnection, KeyTransport } from '@/types/keyTransport';
 import { getUnixSeconds } from '@/utils/clock';
 
-import { KeyError } from '../keyError';
+import { KeyError, toKeyError } from '../keyError';
 import { openOathSession } from '../session';
 import type { AccessKeyStore } from './accessKeyStore';
 import { type KeyOperation, type OperationContext, TOUCH_WINDOW_MS } from './keyOperation';
@@ -23,13 +23,6 @@ export interface Attempt<Result> {
   getSystemMessage(): ClosingMessage | undefined;
 }
 
-function toKeyError(error: unknown): KeyError {
-  if (error instanceof KeyError) return error;
-  // The message of a foreign error may quote its input, so only its class is named.
-  const errorName = error instanceof Error ? error.name : typeof error;
-  return new KeyError('unexpected', `Key operation threw ${errorName}`);
-}
-
 function createContext(
   { overwriteKeyId }: OperationDetails,
   keyId: string,
@@ -38,7 +31,7 @@ function createContext(
   return {
     overwriteKeyId,
     getUnixSeconds,
-    reportPutSent: () => reportProgress({ type: 'putSent', keyId }),
+    reportWriteSent: () => reportProgress({ type: 'writeSent', keyId }),
     async watchForTouch(calculation) {
       const deadlineMs = Date.now() + TOUCH_WINDOW_MS;
       let didWaitForTouch = false;

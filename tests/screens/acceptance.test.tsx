@@ -4,7 +4,7 @@ import {
   advanceTime,
   fillField,
   getButton,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   openAddMethod,
   pressAndTapKey,
   pressButton,
@@ -46,7 +46,7 @@ test('an account added from a QR code is saved, and the next read lists its code
   await pressAndTapKey('Save');
   expect(screen.getByText('Saved')).toBeOnTheScreen();
 
-  await leaveAndReturn(app);
+  await simulateBackgroundCycle(app);
   await readKey();
   expect(getRowCode('Dropbox')).toBe(calculateTotp(NEW_ACCOUNT));
 });
@@ -150,7 +150,7 @@ test('after the background, the list is cleared and the tap prompt is shown', as
   const app = await renderCodes([TOTP_ACCOUNT]);
   expect(getRowTitles()).toEqual(['GitHub']);
 
-  await leaveAndReturn(app);
+  await simulateBackgroundCycle(app);
   expect(getRowTitles()).toEqual([]);
   expect(screen.getByText('Tap your key')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
   runAction,
+  waitUntilEnabled,
 } from '../support/renderApp';
 import {
   advanceToSecond,
@@ -194,7 +195,10 @@ describe(Platform.select({ android: 'the back button', ios: 'the VoiceOver escap
   /** Goes back from the sheet or dialog that contains the button. */
   async function goBackFrom(buttonName) {
     if (Platform.OS === 'android') await pressAndroidBack();
-    else await runAction(() => fireEvent(getButton(buttonName), 'accessibilityEscape'));
+    else {
+      await waitUntilEnabled(buttonName);
+      await runAction(() => fireEvent(getButton(buttonName), 'accessibilityEscape'));
+    }
   }
 
   test('closes the prompt and stays on the form', async () => {
@@ -214,7 +218,7 @@ describe(Platform.select({ android: 'the back button', ios: 'the VoiceOver escap
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     await renderCodes([TOTP_ACCOUNT]);
     await openModal(/^GitHub/);
-    await goBackFrom('Delete');
+    await goBackFrom('Cancel');
 
     expect(getRow('GitHub')).toBeOnTheScreen();
     expect(exitApp).not.toHaveBeenCalled();

@@ -5,7 +5,7 @@ import {
   advanceTime,
   fillField,
   getButton,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   openAddMethod,
   pressAndTapKey,
   pressButton,
@@ -162,6 +162,13 @@ describe('validation', () => {
     await pressButton('Save');
     await fillField('Secret', RFC_SECRET_BASE32);
     expect(screen.queryByText('Secret is not valid Base32')).toBeNull();
+  });
+
+  test('an invalid secret is revealed for correction', async () => {
+    await openEmptyForm();
+    await fillAccountForm({ secret: 'abc1' });
+    await pressButton('Save');
+    expect(getField('Secret')).toHaveProp('secureTextEntry', false);
   });
 
   test('an ID of 64 bytes in UTF-8 is saved', async () => {
@@ -344,7 +351,7 @@ describe('the form is wiped', () => {
 
   test('with an explanation by the background', async () => {
     const app = await renderFilledForm();
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
 
     expect(getFormTexts()).toEqual(WIPED_TEXTS);
     expect(screen.getByText('Cleared for your safety')).toBeOnTheScreen();
@@ -352,10 +359,10 @@ describe('the form is wiped', () => {
 
   test('and its secret masked again by each visit to the background', async () => {
     const app = await renderFilledForm();
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     await fillAccountForm();
     await pressButton('Show secret');
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     expect(getField('Secret').props.secureTextEntry).toBe(true);
   });
 });

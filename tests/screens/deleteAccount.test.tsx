@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   getButton,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   openDeleteDialog,
   pressAndTapKey,
   pressButton,
@@ -140,10 +140,20 @@ test('"Try again" after a lost response completes the deletion', async () => {
   expect(getRowTitles()).toEqual(['Slack']);
 });
 
+test('cancelling after DELETE was sent clears the list and says why', async () => {
+  const app = await renderCodes(ACCOUNTS);
+  app.key.loseTagAt({ exchangeIndex: 1, timing: 'after' });
+  await deleteAccount(/^GitHub/);
+  await pressAndTapKey('Cancel');
+
+  expect(screen.getByText('Delete interrupted')).toBeOnTheScreen();
+  expect(getRowTitles()).toEqual([]);
+});
+
 test('the background closes the dialog', async () => {
   const app = await renderCodes(ACCOUNTS);
   await openDeleteDialog(/^GitHub/);
-  await leaveAndReturn(app);
+  await simulateBackgroundCycle(app);
 
   expect(screen.queryByText('Delete GitHub?', INCLUDE_HIDDEN)).toBeNull();
   expect(getButton('Read key')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, leaveAndReturn, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, simulateBackgroundCycle, pressButton, renderApp } from '../support/renderApp';
 import { renderWithKey } from '../support/screenFlows';
 import { RFC_SECRET_BASE32 } from '../support/screenKeys';
 import { getRenderedText } from '../support/screenQueries';
@@ -30,7 +30,7 @@ describe('a render error', () => {
     getClockStatus.mockImplementation(() => {
       throw new Error(`Invalid secret ${RFC_SECRET_BASE32}`);
     });
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     getClockStatus.mockRestore();
     // React logs each error that a boundary catches.
     jest.mocked(console.error).mockClear();

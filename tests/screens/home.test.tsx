@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import {
   advanceTime,
   fillField,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   openDeleteDialog,
   pressAndTapKey,
   pressButton,
@@ -330,7 +330,7 @@ describe('search', () => {
   test('is cleared by the background', async () => {
     const app = await renderCodes(EIGHT_ACCOUNTS);
     await fillField('Search accounts', 'git');
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     await readKey();
     expect(getField('Search accounts')).toHaveDisplayValue('');
   });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { KeyError } from '@/oath/keyError';
 
@@ -6,11 +6,12 @@ import {
   advanceTime,
   fillField,
   getButton,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   pressAndTapKey,
   pressButton,
   readKey,
   runAction,
+  waitUntilEnabled,
 } from '../support/renderApp';
 import {
   advanceToSecond,
@@ -99,10 +100,20 @@ describe('cancelling', () => {
 
   test('a response that arrives after Cancel is discarded', async () => {
     const app = await openWaitingPrompt({ keyOptions: { exchangeDelayMs: 200 } });
+    await waitUntilEnabled('Cancel');
     await runAction(() => app.key.presentKey());
     await advanceTime(250);
     await pressAndTapKey('Cancel');
     expect(getRowTitles()).toEqual([]);
+  });
+
+  test('the second half of a double tap does not land on Cancel', async () => {
+    await renderWithKey([TOTP_ACCOUNT]);
+    await pressButton('Read key');
+    await advanceTime(250);
+    await runAction(() => fireEvent.press(screen.getByRole('button', { name: 'Cancel' })));
+    await advanceTime(1_500);
+    expect(getRowTitles()).toEqual(['GitHub']);
   });
 
   test('a read works straight after Cancel, while the sheet is still closing', async () => {
@@ -116,7 +127,7 @@ describe('cancelling', () => {
   test('the background cancels the operation', async () => {
     const app = await renderWithKey([TOTP_ACCOUNT]);
     await pressButton('Read key');
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     await advanceTime(1_500);
 
     expect(queryPrompt()).toBeNull();
@@ -286,7 +297,7 @@ describe('password', () => {
   test('the password is asked for again after the background', async () => {
     const app = await readLockedKey();
     await submitPassword(PASSWORD);
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     await readKey();
     expect(getField('Password')).toBeOnTheScreen();
   });

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import {
   advanceTime,
   fillField,
   getButton,
-  leaveAndReturn,
+  simulateBackgroundCycle,
   openAddMethod,
   pressButton,
   runAction,
@@ -178,7 +178,28 @@ describe('Paste link', () => {
     await fillField('Setup link', NEW_ACCOUNT_LINK.padEnd(4_097, 'A'));
 
     expect(screen.getByText(/too long/)).toBeOnTheScreen();
-    expect(getField('Setup link')).toHaveDisplayValue('');
+  });
+
+  test('Next submits neither an oversized link nor the one that it replaced', async () => {
+    const app = await openPasteLink();
+    await fillField('Setup link', NEW_ACCOUNT_LINK);
+    await submitLink(`${NEW_ACCOUNT_LINK}&image=`.padEnd(9_000, 'A'));
+    expect(app.view.getPathname()).toBe('/add/paste');
+  });
+
+  test('the second half of a double tap on Next does not land on Save', async () => {
+    const app = await openPasteLink();
+    await submitLink(NEW_ACCOUNT_LINK);
+    await runAction(() => fireEvent.press(getButton('Save')));
+    await advanceTime(1_500);
+    expect(app.key.connectionCount).toBe(0);
+  });
+
+  test('a link that the background cleared is explained', async () => {
+    const app = await openPasteLink();
+    await fillField('Setup link', NEW_ACCOUNT_LINK);
+    await simulateBackgroundCycle(app);
+    expect(screen.getByText('Cleared for your safety')).toBeOnTheScreen();
   });
 
   test.each([
@@ -229,7 +250,7 @@ describe('Paste link', () => {
   test('the background clears the link', async () => {
     const app = await openPasteLink();
     await fillField('Setup link', NEW_ACCOUNT_LINK);
-    await leaveAndReturn(app);
+    await simulateBackgroundCycle(app);
     expect(getField('Setup link')).toHaveDisplayValue('');
   });
 });

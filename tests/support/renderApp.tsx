@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { CONFIRM_ENABLE_DELAY_MS } from '@/components/ui/ConfirmButton';
+import { DOUBLE_TAP_GUARD_MS } from '@/components/ui/GuardedButton';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { createStandIns } from '@/dev/standIns/createStandIns';
 
@@ -62,10 +62,9 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-/** A button that confirms a loss is disabled for a moment after it appears. */
+/** A guarded button is disabled for a moment after it appears. */
 export async function waitUntilEnabled(name) {
-  if (getButton(name).props.accessibilityState?.disabled)
-    await advanceTime(CONFIRM_ENABLE_DELAY_MS);
+  if (getButton(name).props.accessibilityState?.disabled) await advanceTime(DOUBLE_TAP_GUARD_MS);
 }
 
 export async function pressButton(name) {
@@ -102,7 +101,7 @@ export async function openDeleteDialog(rowName) {
   await advanceTime(250);
 }
 
-export async function leaveAndReturn(app) {
+export async function simulateBackgroundCycle(app) {
   await runAction(() => app.appState.setState('background'));
   await runAction(() => app.appState.setState('active'));
 }

@@ -1,7 +1,9 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { FakeOathApplet } from '@/dev/fakeOathApplet';
 import { parseCredentialId } from '@/oath/credentialId';
+
+import { computeReferenceCode, createDraft as createReferenceDraft } from './oathReference';
 
 export const PASSWORD = 'ultramarine';
 export const TOTP_ID = 'GitHub:alice';
@@ -54,27 +56,11 @@ export function getKeyAccount(applet, credentialId) {
 }
 
 export function createDraft(overrides = {}) {
-  return {
-    issuer: 'Dropbox',
-    name: 'alice',
-    secret: deriveBytes('draft'),
-    type: 'totp',
-    digits: 6,
-    algorithm: 'SHA1',
-    period: 30,
-    counter: 0,
-    requireTouch: false,
-    ...overrides,
-  };
+  return createReferenceDraft({ issuer: 'Dropbox', secret: deriveBytes('draft'), ...overrides });
 }
 
-/** RFC 4226 on node:crypto, which shares no code with the app or the fake applet. */
-export function computeOtp({ secret, algorithm, digits }, counter) {
-  const message = Buffer.alloc(8);
-  message.writeBigUInt64BE(BigInt(counter));
-  const digest = createHmac(algorithm, secret).update(message).digest();
-  const value = digest.readUInt32BE(digest.at(-1) & 0x0f) & 0x7fffffff;
-  return String(value % 10 ** digits).padStart(digits, '0');
+export function computeOtp(storedAccount, counter) {
+  return computeReferenceCode(counter, storedAccount);
 }
 
 export function computeTotp(storedAccount, unixSeconds) {

@@ -1,7 +1,7 @@
 // Keys for screen tests, and their codes from node:crypto, which shares nothing with the app.
-import { createHmac } from 'node:crypto';
-
 import { FakeOathApplet } from '@/dev/fakeOathApplet';
+
+import { computeReferenceCode } from './oathReference';
 
 /** The secret of RFC 4226, appendix D. */
 export const RFC_SECRET = Buffer.from('12345678901234567890');
@@ -51,9 +51,5 @@ export function calculateTotp(
   { secret, algorithm = 'SHA1', digits = 6, period = 30 },
   unixSeconds = Date.now() / 1000,
 ) {
-  const challenge = Buffer.alloc(8);
-  challenge.writeBigUInt64BE(BigInt(Math.floor(unixSeconds / period)));
-  const digest = createHmac(algorithm, secret).update(challenge).digest();
-  const truncatedValue = digest.readUInt32BE(digest.at(-1) & 0x0f) & 0x7fffffff;
-  return String(truncatedValue % 10 ** digits).padStart(digits, '0');
+  return computeReferenceCode(Math.floor(unixSeconds / period), { secret, algorithm, digits });
 }
