@@ -7,8 +7,6 @@ import { CcidFirmware } from './usb/ccidFirmware';
 import { encodeRawDescriptors } from './usb/rawDescriptors';
 import { PACKET_SIZE, READER_MODELS, type ReaderModelName } from './usb/readerModels';
 
-export type { KeyLoss, ReaderModelName };
-
 interface AttachedDevice extends UsbReaderDevice {
   firmware: CcidFirmware;
 }

@@ -35,7 +35,7 @@ function getWaitingText({
   }
   const isNfc = transport === 'nfc';
   const instruction = isNfc
-    ? 'Keep it still until you see the check mark.'
+    ? 'Keep it still until you see a check.'
     : 'Lay it flat on the reader, or plug it in.';
   return {
     title: isNfc

@@ -9,7 +9,7 @@ export const LIST = '00a10000';
 export const EXTENDED_LIST = '00a10000000000';
 export const SEND_REMAINING = '00a5000000';
 
-export function encodeNumber(value: number, byteCount: number): string {
+function encodeNumber(value: number, byteCount: number): string {
   return value.toString(16).padStart(byteCount * 2, '0');
 }
 

@@ -55,6 +55,11 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
       },
     },
     {
+      title: 'App',
+      kind: 'actions',
+      controls: { 'Background and return': standIns.simulateBackgroundCycle },
+    },
+    {
       title: 'When the app asks for a key over NFC',
       kind: 'choice',
       controls: {
@@ -139,11 +144,6 @@ export function createPanelSections(standIns: StandIns): PanelSection[] {
           changeClock({ offsetMs: 7 * MINUTE_MS, isAutomaticTimeEnabled: false }),
         'Automatic time off': () => changeClock({ offsetMs: null, isAutomaticTimeEnabled: false }),
       },
-    },
-    {
-      title: 'App',
-      kind: 'actions',
-      controls: { 'Background and return': standIns.simulateBackgroundCycle },
     },
   ];
 }

@@ -1,5 +1,5 @@
 /** One-way latency between JavaScript and the native module, in fake-timer milliseconds. */
-export const BRIDGE_LATENCY_MS = 1;
+const BRIDGE_LATENCY_MS = 1;
 
 const EVENT_NAMES = [
   'onDiscoverTag',
