@@ -1,11 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { KeyConnection } from '@/types/keyTransport';
-import { toDataView } from '@/utils/bytes';
 
 import { KeyError } from './keyError';
 import { COMMAND_HEADER, type CommandName } from './protocolConstants';
 import { createStatusError, hasMoreData, STATUS_SUCCESS } from './statusWord';
+import { toDataView } from '../utils/bytes';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
 export const STATUS_WORD_LENGTH = 2;

@@ -1,9 +1,9 @@
 import { hex } from '@scure/base';
 
 import type { AccountDraft, AccountLabel, OtpType } from '@/types/account';
-import { areBytesEqual } from '@/utils/bytes';
 
 import { DEFAULT_PERIOD } from './timeStep';
+import { areBytesEqual } from '../utils/bytes';
 
 export const MAX_CREDENTIAL_ID_BYTES = 64;
 const PERIOD_PREFIX = /^(\d+)\//;

@@ -1,11 +1,11 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { AccountDraft } from '@/types/account';
-import { toDataView } from '@/utils/bytes';
 
 import { encodeCredentialId } from './credentialId';
 import { TAG } from './protocolConstants';
 import { encodeTlv } from './tlv';
+import { toDataView } from '../utils/bytes';
 
 const TYPE_BITS = { hotp: 0x10, totp: 0x20 };
 const ALGORITHM_BITS = { SHA1: 0x01, SHA256: 0x02, SHA512: 0x03 };

@@ -1,12 +1,11 @@
 import { hex } from '@scure/base';
 
-import { toDataView } from '@/utils/bytes';
-
 import { MAX_CREDENTIAL_ID_BYTES } from './credentialId';
 import type { FirmwareVersion } from './firmware';
 import { KeyError } from './keyError';
 import { TAG } from './protocolConstants';
 import { parseTlvs, type Tlv } from './tlv';
+import { toDataView } from '../utils/bytes';
 
 const MIN_DIGITS = 6;
 const MAX_DIGITS = 8;

@@ -3,7 +3,6 @@ import { hex } from '@scure/base';
 
 import type { AccountDraft } from '@/types/account';
 import type { KeyConnection } from '@/types/keyTransport';
-import { areBytesEqual } from '@/utils/bytes';
 
 import { type Command, sendCommand } from './apdu';
 import { type FirmwareVersion, supportsExtendedApdu } from './firmware';
@@ -22,6 +21,7 @@ import {
 import { encodeTimeStep } from './timeStep';
 import { encodeTlv } from './tlv';
 import { computeChallengeResponse, createHostChallenge } from './unlockCrypto';
+import { areBytesEqual } from '../utils/bytes';
 
 /** The commands of the selected OATH applet, one method each. */
 export class OathSession {

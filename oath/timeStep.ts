@@ -1,5 +1,6 @@
 import type { CodeResult } from '@/types/account';
-import { toDataView } from '@/utils/bytes';
+
+import { toDataView } from '../utils/bytes';
 
 export const DEFAULT_PERIOD = 30;
 /** With less than this left in a step, its code is shown as expiring and the next one is read. */

@@ -1,6 +1,6 @@
 import type { AccountDraft } from '@/types/account';
-import { areBytesEqual, startsWithBytes } from '@/utils/bytes';
 
+import { areBytesEqual, startsWithBytes } from '../../utils/bytes';
 import { encodeCredentialId } from '../credentialId';
 import {
   type FirmwareVersion,

@@ -1,6 +1,6 @@
 import type { ClosingMessage, KeyTransport, TransportKind } from '@/types/keyTransport';
-import { createListenerSet } from '@/utils/listenerSet';
 
+import { createListenerSet } from '../../utils/listenerSet';
 import type { KeyErrorCode } from '../keyError';
 import { AccessKeyStore } from './accessKeyStore';
 import type { KeyOperation, OperationSubject } from './keyOperation';

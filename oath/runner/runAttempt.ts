@@ -1,6 +1,6 @@
 import type { ClosingMessage, KeyConnection, KeyTransport } from '@/types/keyTransport';
-import { getUnixSeconds } from '@/utils/clock';
 
+import { getUnixSeconds } from '../../utils/clock';
 import { KeyError, toKeyError } from '../keyError';
 import { openOathSession } from '../session';
 import type { AccessKeyStore } from './accessKeyStore';

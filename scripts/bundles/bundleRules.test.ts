@@ -14,7 +14,7 @@ test('accepts product code and a used font at the size limit', () => {
   expect(findViolations(createBundle())).toEqual([]);
 });
 
-test.each(['dev', 'tests', 'e2e', 'bench'])('reports a module from %s/', (directory) => {
+test.each(['dev', 'tests', 'e2e', 'scripts'])('reports a module from %s/', (directory) => {
   const bundle = createBundle({ platform: 'ios', sourcePaths: [`${directory}/sample.ts`] });
   expect(findViolations(bundle)).toEqual([`ios bundle contains tooling: ${directory}/sample.ts`]);
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { ExportedBundle } from './exportedBundle';
 
 const MAX_ANDROID_BYTE_COUNT = 5_500_000;
-const TOOLING_DIRECTORIES = ['dev/', 'tests/', 'e2e/', 'bench/'];
+const TOOLING_DIRECTORIES = ['dev/', 'tests/', 'e2e/', 'scripts/'];
 const FONT_EXTENSIONS = ['.ttf', '.otf'];
 const USED_FONTS = ['FontAwesome6_Brands.ttf', 'MaterialCommunityIcons.ttf'];
 
