@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import { createHmac } from 'node:crypto';
 
 import { type PreviewApp, START_TIME, test } from './previewApp';
 import { SAMPLE_KEYS, SAMPLE_PASSWORD } from '../dev/sampleKeys';
 import { SAMPLE_LINKS } from '../dev/sampleLinks';
+import { computeReferenceCode } from '../tests/support/oathReference';
 
 /** The 6-digit RFC 6238 code of a sample account at `START_TIME`. */
 function calculateSampleCode(credentialId: string): string {
@@ -11,11 +11,8 @@ function calculateSampleCode(credentialId: string): string {
     .getAccounts()
     .find(({ id }) => id === credentialId);
   if (!account) throw new Error(`The sample key has no credentialId ${credentialId}`);
-  const challenge = Buffer.alloc(8);
-  challenge.writeBigUInt64BE(BigInt(Math.floor(START_TIME.getTime() / 30_000)));
-  const digest = createHmac('sha1', account.secret).update(challenge).digest();
-  const offset = digest.readUInt8(digest.length - 1) & 0x0f;
-  return String((digest.readUInt32BE(offset) & 0x7fffffff) % 1_000_000).padStart(6, '0');
+  const timeStep = Math.floor(START_TIME.getTime() / 30_000);
+  return computeReferenceCode(timeStep, { secret: Uint8Array.from(account.secret) });
 }
 
 async function expectSampleCode(app: PreviewApp, credentialId: string): Promise<void> {

@@ -9,6 +9,8 @@ import { toDataView } from '../utils/bytes';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
 export const STATUS_WORD_LENGTH = 2;
+/** Header (4), Lc (1), data (255) and Le (1). */
+export const MAX_SHORT_APDU_LENGTH = 261;
 /** A full 64-account key needs 19 parts. The bound stops a response that never ends. */
 const MAX_RESPONSE_PART_COUNT = 256;
 

@@ -49,15 +49,19 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
   const [fieldsKey, remountFields] = useReducer((key: number) => key + 1, 0);
   const fieldErrors = areErrorsVisible ? getAccountFormErrors(values) : {};
 
+  const showNotice = useCallback((newNotice: NoticeProps) => {
+    setNotice(newNotice);
+    remountFields();
+  }, []);
+
   useEffect(() => clearForm, [clearForm]);
   useOnBackground(
     useCallback(() => {
       setAreErrorsVisible(false);
       setPasteError(undefined);
       setIsSecretRevealed(false);
-      if (hasInput) setNotice(CLEARED_NOTICE);
-      remountFields();
-    }, [hasInput]),
+      if (hasInput) showNotice(CLEARED_NOTICE);
+    }, [hasInput, showNotice]),
   );
 
   function handleChange(changes: Partial<AccountFormValues>): void {
@@ -87,10 +91,7 @@ export function AccountFormScreen({ title }: { title: string }): ReactElement {
     } else if (outcome.status === 'cancelled') {
       if (outcome.wasWriteSent) clearForm();
       const failureNotice = getSaveFailureNotice(outcome, transport);
-      if (failureNotice) {
-        setNotice(failureNotice);
-        remountFields();
-      }
+      if (failureNotice) showNotice(failureNotice);
     }
   }
 

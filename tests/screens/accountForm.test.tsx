@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, Platform } from 'react-native';
+import { FlatList } from 'react-native';
 
 import {
   advanceTime,
@@ -33,7 +33,12 @@ import {
   RFC_SECRET_BASE32,
   TOTP_ACCOUNT,
 } from '../support/screenKeys';
-import { getField, getPromptTitle, getRowCode } from '../support/screenQueries';
+import {
+  getField,
+  getPromptTitle,
+  getRowCode,
+  UNLEARNED_INPUT_PROPS,
+} from '../support/screenQueries';
 
 /** A save sends SELECT, LIST, PUT and CALCULATE ALL. */
 const LIST_INDEX = 1;
@@ -92,14 +97,7 @@ describe('fields', () => {
   test('a shown secret is kept from autocorrect, autofill and keyboard learning', async () => {
     await openEmptyForm();
     await pressButton('Show secret');
-    expect(getField('Secret').props).toMatchObject({
-      autoCapitalize: 'none',
-      autoComplete: 'off',
-      autoCorrect: false,
-      importantForAutofill: 'no',
-      keyboardType: Platform.select({ android: 'visible-password', ios: 'default' }),
-      spellCheck: false,
-    });
+    expect(getField('Secret').props).toMatchObject(UNLEARNED_INPUT_PROPS);
   });
 
   test('the period and the counter use the number pad', async () => {

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import {
   advanceTime,
@@ -12,7 +11,12 @@ import {
 } from '../support/renderApp';
 import { doublePressButton, renderWithKey, showQrCode } from '../support/screenFlows';
 import { NEW_ACCOUNT_LINK, RFC_SECRET_BASE32 } from '../support/screenKeys';
-import { getAnnouncements, getField, INCLUDE_HIDDEN } from '../support/screenQueries';
+import {
+  getAnnouncements,
+  getField,
+  INCLUDE_HIDDEN,
+  UNLEARNED_INPUT_PROPS,
+} from '../support/screenQueries';
 
 async function openScanner(cameraMode = 'working') {
   const app = await renderWithKey([], { prepare: ({ camera }) => camera.setMode(cameraMode) });
@@ -230,14 +234,7 @@ describe('Paste link', () => {
 
   test('the field is kept from autocorrect, autofill and keyboard learning', async () => {
     await openPasteLink();
-    expect(getField('Setup link').props).toMatchObject({
-      autoCapitalize: 'none',
-      autoComplete: 'off',
-      autoCorrect: false,
-      importantForAutofill: 'no',
-      keyboardType: Platform.select({ android: 'visible-password', ios: 'default' }),
-      spellCheck: false,
-    });
+    expect(getField('Setup link').props).toMatchObject(UNLEARNED_INPUT_PROPS);
   });
 
   test('Back asks before it drops a link', async () => {

@@ -33,7 +33,8 @@ export function computeReferenceCode(
   const message = Buffer.alloc(8);
   message.writeBigUInt64BE(BigInt(movingFactor));
   const digest = createHmac(algorithm, secret).update(message).digest();
-  const truncatedHash = digest.readUInt32BE(digest[digest.length - 1] & 0x0f) & 0x7fffffff;
+  const truncatedHash =
+    digest.readUInt32BE(digest.readUInt8(digest.length - 1) & 0x0f) & 0x7fffffff;
   return String(truncatedHash).padStart(digits, '0').slice(-digits);
 }
 

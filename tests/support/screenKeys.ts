@@ -42,9 +42,7 @@ export function getStoredIds(applet) {
   return applet.getAccounts().map((account) => account.id);
 }
 
-export function getStoredAccount(applet, id) {
-  return applet.getAccounts().find((account) => account.id === id);
-}
+export { getStoredAccount } from './runnerAccounts';
 
 /** The RFC 6238 code of `account`, by default at the current time of the fake clock. */
 export function calculateTotp(

@@ -63,3 +63,13 @@ export function getRenderedText() {
     .filter((value) => typeof value === 'string')
     .join('\n');
 }
+
+/** The props that keep an unmasked field from autocorrect, autofill and keyboard learning. */
+export const UNLEARNED_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  keyboardType: Platform.select({ android: 'visible-password', ios: 'default' }),
+  spellCheck: false,
+};

@@ -1,5 +1,6 @@
 import NfcManager, { NfcTech } from 'react-native-nfc-manager';
 
+import { MAX_SHORT_APDU_LENGTH } from '@/oath/apdu';
 import { hasErrorCode, KeyError } from '@/oath/keyError';
 
 import type { DiscoveredTag, ReaderMode } from './androidReaderMode';
@@ -7,9 +8,6 @@ import { assertNfcAvailable } from './nfcAvailability';
 import type { ApduChannel, SessionDriver } from './nfcConnector';
 import type { SessionScope } from './sessionScope';
 import { transceiveApdu } from './transceiveApdu';
-
-/** Header (4), Lc (1), data (255) and Le (1). */
-const MAX_SHORT_APDU_LENGTH = 261;
 
 function connectToLastTag(scope: SessionScope): Promise<void> {
   return scope.runStep(() => NfcManager.connect([NfcTech.IsoDep]));

@@ -3,7 +3,7 @@ import type { UsbReaderModule } from '@/types/cardReader';
 import type { KeyConnection, KeyTransport } from '@/types/keyTransport';
 
 import { activateCard } from './ccid/activateCard';
-import { CcidChannel, createSequenceCounter } from './ccid/channel';
+import { CcidChannel, createLimits, createSequenceCounter } from './ccid/channel';
 import { parseCcidDescriptor } from './ccid/descriptor';
 import { transferApdu } from './ccid/transferApdu';
 import { createReaderAvailability } from './readerAvailability';
@@ -30,10 +30,7 @@ export function createUsbReaderTransport(
       return createReaderConnection({
         supportsExtendedApdu: descriptor.supportsExtendedApdu,
         transmitApdu: (commandApdu, timeoutMs, closeSignal) =>
-          transferApdu(channel, commandApdu, {
-            deadlineMs: performance.now() + timeoutMs,
-            abortSignal: closeSignal,
-          }),
+          transferApdu(channel, commandApdu, createLimits(timeoutMs, closeSignal)),
         releaseReader: () => device.close(),
       });
     } catch (error) {

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@/oath/keyError';
 
 import { POLL_INTERVAL_MS, retryWhileBusy, waitForDelay } from '../polling';
-import type { CcidChannel, TransferLimits } from './channel';
+import { type CcidChannel, createLimits } from './channel';
 import { CommandType, ReplyType } from './message';
 import { assertSucceeded, isCardLost } from './replyStatus';
 
@@ -67,8 +67,4 @@ async function sendSlotCommand(
   if (isCardLost(reply)) return false;
   assertSucceeded(reply, ReplyType.slotStatus);
   return true;
-}
-
-function createLimits(timeoutMs: number, abortSignal: AbortSignal): TransferLimits {
-  return { deadlineMs: performance.now() + timeoutMs, abortSignal };
 }

@@ -30,6 +30,10 @@ const SEQUENCE_NUMBER_COUNT = 256;
 /** Android before version 9 truncates a longer transfer. */
 const MAX_TRANSFER_LENGTH = 16_384;
 
+export function createLimits(timeoutMs: number, abortSignal: AbortSignal): TransferLimits {
+  return { deadlineMs: performance.now() + timeoutMs, abortSignal };
+}
+
 export function createSequenceCounter(): SequenceCounter {
   let commandCount = 0;
   return () => commandCount++ % SEQUENCE_NUMBER_COUNT;

@@ -1,3 +1,4 @@
+import { MAX_SHORT_APDU_LENGTH } from '@/oath/apdu';
 import { KeyError } from '@/oath/keyError';
 import { toDataView } from '@/utils/bytes';
 
@@ -31,7 +32,6 @@ const PowerSelect = { automatic: 0, volts5: 1, volts3: 2, volts1_8: 3 } as const
 
 const MIN_DESCRIPTOR_LENGTH = 2;
 const CCID_DESCRIPTOR_LENGTH = 54;
-const MAX_SHORT_APDU_LENGTH = 261;
 const MAX_EXTENDED_APDU_LENGTH = 65_544;
 
 /** Throws `readerUnsupported` unless interface `interfaceNumber` exchanges whole APDUs. */
